@@ -1,0 +1,28 @@
+"""Configuration, read from environment variables."""
+
+import re
+from pathlib import Path
+from typing import Annotated
+
+from pydantic import Field, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class DatabaseSettings(BaseSettings):
+    """The settings that migrations and CLI commands need."""
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: str
+
+    @field_validator("database_url")
+    @classmethod
+    def normalize_scheme(cls, database_url: str) -> str:
+        """Return database_url with the one scheme that both SQLAlchemy and psycopg accept."""
+        return re.sub(r"^(postgres|postgresql\+psycopg)://", "postgresql://", database_url)
+
+
+class Settings(DatabaseSettings):
+    jwt_secret: Annotated[SecretStr, Field(min_length=32)]
+    media_directory: Path
+    cors_origins: list[str] = []

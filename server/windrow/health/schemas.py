@@ -1,0 +1,7 @@
+from typing import Literal
+
+from windrow.core.schemas import Schema
+
+
+class HealthResponse(Schema):
+    status: Literal["ok"]
