@@ -1,0 +1,80 @@
+import Flatbush from 'flatbush';
+
+import { calculateCircleBounds, getBoundsCenter, getFieldBounds, getMetersPerDegree } from './bounds';
+import { calculateBoundsDistance, calculateFieldDistance } from './distances';
+import { findFieldAtPosition } from './geometry';
+
+// Spatial queries over the fields table. Each takes its Map, which is replaced whenever a field changes.
+
+const INITIAL_SEARCH_RADIUS_METERS = 250;
+
+const spatialIndexByTable = new WeakMap();
+
+function buildSpatialIndex(fieldsById) {
+  const fields = [...fieldsById.values()];
+  const tree = new Flatbush(fields.length);
+  for (const field of fields) {
+    const { west, south, east, north } = getFieldBounds(field);
+    tree.add(west, south, east, north);
+  }
+  tree.finish();
+  return { fields, tree };
+}
+
+/** fieldsById must not be empty, because Flatbush refuses to index no items. */
+function getSpatialIndex(fieldsById) {
+  if (!spatialIndexByTable.has(fieldsById)) {
+    spatialIndexByTable.set(fieldsById, buildSpatialIndex(fieldsById));
+  }
+  return spatialIndexByTable.get(fieldsById);
+}
+
+/** Returns the fields whose bounding boxes intersect bounds, or the maxCount fields nearest their center. */
+export function findFieldsInBounds(fieldsById, bounds, maxCount = Infinity) {
+  if (fieldsById.size === 0) {
+    return [];
+  }
+  const { fields, tree } = getSpatialIndex(fieldsById);
+  const center = getBoundsCenter(bounds);
+  const indexes = tree.search(bounds.west, bounds.south, bounds.east, bounds.north);
+  const limitedIndexes = indexes.length > maxCount ? tree.neighbors(center.lng, center.lat, maxCount) : indexes;
+  return limitedIndexes.map((index) => fields[index]);
+}
+
+/** Returns the field that contains position, or null. */
+export function findContainingField(fieldsById, position) {
+  return findFieldAtPosition(findFieldsInBounds(fieldsById, calculateCircleBounds(position, 0)), position);
+}
+
+/** Returns the fields with an edge or pin at most radiusMeters from origin, in no particular order. */
+export function findFieldsWithinRadius(fieldsById, origin, radiusMeters) {
+  const metersPerDegree = getMetersPerDegree(origin.lat);
+
+  // One vertex within the radius settles it, so only fields near the circle's edge are measured in full.
+  function isFirstVertexWithinRadius({ coordinates }) {
+    const x = (coordinates[0][0][0] - origin.lng) * metersPerDegree.lng;
+    const y = (coordinates[0][0][1] - origin.lat) * metersPerDegree.lat;
+    return x * x + y * y < radiusMeters * radiusMeters;
+  }
+
+  return findFieldsInBounds(fieldsById, calculateCircleBounds(origin, radiusMeters)).filter(
+    (field) =>
+      (field.boundary && isFirstVertexWithinRadius(field.boundary)) ||
+      (calculateBoundsDistance(origin, getFieldBounds(field), metersPerDegree) <= radiusMeters &&
+        calculateFieldDistance(origin, field) <= radiusMeters),
+  );
+}
+
+/** Returns up to maxCount `{ field, distanceMeters }` within a finite radiusMeters of origin, nearest first. */
+export function findNearestFields(fieldsById, origin, { radiusMeters, maxCount }) {
+  let searchRadius = Math.min(INITIAL_SEARCH_RADIUS_METERS, radiusMeters);
+  let fields = findFieldsWithinRadius(fieldsById, origin, searchRadius);
+  while (fields.length < maxCount && searchRadius < radiusMeters) {
+    searchRadius = Math.min(searchRadius * 2, radiusMeters);
+    fields = findFieldsWithinRadius(fieldsById, origin, searchRadius);
+  }
+  return fields
+    .map((field) => ({ field, distanceMeters: calculateFieldDistance(origin, field) }))
+    .sort((first, second) => first.distanceMeters - second.distanceMeters)
+    .slice(0, maxCount);
+}
