@@ -1,0 +1,17 @@
+/** The optional parts of a work entry that each level shows. Fields, area, staff time and photos are always shown. */
+const SECTIONS_BY_LEVEL = {
+  basic: [],
+  standard: ['machines', 'consumables'],
+  full: ['machines', 'consumables', 'production', 'pauses', 'notes'],
+};
+
+export const DETAIL_LEVELS = Object.keys(SECTIONS_BY_LEVEL);
+
+export function isSectionVisible(detailLevel, section) {
+  return SECTIONS_BY_LEVEL[detailLevel].includes(section);
+}
+
+/** Lists the sections that currentLevel shows and nextLevel hides. */
+export function listDroppedSections(currentLevel, nextLevel) {
+  return SECTIONS_BY_LEVEL[currentLevel].filter((section) => !isSectionVisible(nextLevel, section));
+}

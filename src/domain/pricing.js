@@ -1,0 +1,105 @@
+import Big from 'big.js';
+import { minutesInHour } from 'date-fns/constants';
+
+import { listCharges } from './charges';
+import { sumDecimals } from './decimals';
+
+/** @typedef {{ revenue: Big, cost: Big | null, margin: Big | null }} Totals Unrounded; null where costs are hidden. */
+
+const COST_CATEGORIES = ['staff', 'machine', 'consumable'];
+
+/** A rate has four decimal places and a converted quantity six. */
+const PRODUCT_DECIMAL_PLACES = 10;
+
+/**
+ * Returns the sum of quantity × rate, or null if a rate is hidden. Minutes are summed per rate, as integers, and
+ * divided by 60 once, at the end.
+ */
+function sumCharges(charges, rateName) {
+  const minutesByRate = new Map();
+  const amounts = [];
+  for (const { quantity, unit, [rateName]: rate } of charges) {
+    if (rate === null) {
+      return null;
+    }
+    if (unit === 'minute') {
+      minutesByRate.set(rate, (minutesByRate.get(rate) ?? 0) + quantity);
+    } else {
+      amounts.push(new Big(quantity).times(rate));
+    }
+  }
+  const minuteAmounts = [...minutesByRate].map(([rate, minutes]) => new Big(rate).times(minutes));
+  return sumDecimals(minuteAmounts).div(minutesInHour).plus(sumDecimals(amounts));
+}
+
+/**
+ * Sums amounts that were each divided by 60. Rounding the sum × 60 recovers its exact value, so the error of the
+ * divisions cannot move a total across half a cent.
+ */
+function sumAmounts(amounts) {
+  if (amounts.includes(null)) {
+    return null;
+  }
+  return sumDecimals(amounts).times(minutesInHour).round(PRODUCT_DECIMAL_PLACES).div(minutesInHour);
+}
+
+function buildTotals(revenue, cost) {
+  return { revenue, cost, margin: cost === null ? null : revenue.minus(cost) };
+}
+
+function calculateChargeTotals(charges) {
+  return buildTotals(sumCharges(charges, 'billingRate'), sumCharges(charges, 'costRate'));
+}
+
+function listCountedCharges(records, workEntries) {
+  return workEntries
+    .filter((workEntry) => workEntry.status !== 'draft')
+    .flatMap((workEntry) => listCharges(workEntry, getPricingLookups(records, workEntry)));
+}
+
+export function getPricingLookups({ orders, taskTemplates, staff, machines, products }, workEntry) {
+  return {
+    taskTemplate: taskTemplates.get(orders.get(workEntry.orderId)?.taskTemplateId),
+    staffById: staff,
+    machinesById: machines,
+    productsById: products,
+  };
+}
+
+/** @returns {Totals} */
+export function calculateWorkEntryTotals(workEntry, lookups) {
+  return calculateChargeTotals(listCharges(workEntry, lookups));
+}
+
+/** Returns each charge of a work entry with an id and its own totals, for a line-by-line breakdown. */
+export function calculatePriceLines(workEntry, lookups) {
+  return listCharges(workEntry, lookups).map((charge) => ({
+    id: (charge.line ?? charge.record).id,
+    ...charge,
+    ...calculateChargeTotals([charge]),
+  }));
+}
+
+/** Returns the totals of the workEntries that are not drafts. */
+export function calculateTotals(records, workEntries) {
+  return calculateChargeTotals(listCountedCharges(records, workEntries));
+}
+
+/** Returns the cost of the workEntries that are not drafts as `{ staff, machine, consumable }`. */
+export function calculateCostsByCategory(records, workEntries) {
+  const charges = listCountedCharges(records, workEntries);
+  return Object.fromEntries(
+    COST_CATEGORIES.map((category) => {
+      const categoryCharges = charges.filter((charge) => charge.category === category);
+      return [category, sumCharges(categoryCharges, 'costRate')];
+    }),
+  );
+}
+
+/** @param {Totals[]} totalsList */
+export function sumTotals(totalsList) {
+  return buildTotals(
+    sumAmounts(totalsList.map((totals) => totals.revenue)),
+    sumAmounts(totalsList.map((totals) => totals.cost)),
+  );
+}

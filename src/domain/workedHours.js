@@ -1,0 +1,45 @@
+import { daysInWeek } from 'date-fns/constants';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+
+import { addCalendarDays, parseCalendarDate, toCalendarDate } from './calendarDates';
+import { compareStrings, groupBy } from './collections';
+import { isOpen, sumDistinctMinutes, sumMinutes } from './timeLines';
+
+/** Returns the calendar date of the Monday of the week that contains calendarDate. */
+export function getWeekStartDate(calendarDate) {
+  return toCalendarDate(startOfISOWeek(parseCalendarDate(calendarDate)));
+}
+
+/** Lists the closed lines of a resource whose UTC start date is at most a day outside the week, by start. */
+function listLinesNearWeek(workEntries, resourceId, weekStartDate) {
+  const lowerBound = addCalendarDays(weekStartDate, -1);
+  const upperBound = addCalendarDays(weekStartDate, daysInWeek + 1);
+  const lines = [];
+  for (const workEntry of workEntries) {
+    for (const timeLine of workEntry.timeLines) {
+      const { startAt } = timeLine;
+      if (timeLine.resourceId === resourceId && startAt > lowerBound && startAt < upperBound && !isOpen(timeLine)) {
+        lines.push({ workEntry, timeLine });
+      }
+    }
+  }
+  return lines.sort((first, second) => compareStrings(first.timeLine.startAt, second.timeLine.startAt));
+}
+
+/**
+ * Returns the minutes of one person or machine in a week, and on each of its seven days. A line belongs to the local
+ * day on which it started. Time on overlapping lines counts once.
+ */
+export function calculateWeekHours(workEntries, resourceId, weekStartDate) {
+  const linesByDate = groupBy(listLinesNearWeek(workEntries, resourceId, weekStartDate), ({ timeLine }) =>
+    toCalendarDate(timeLine.startAt),
+  );
+  const days = Array.from({ length: daysInWeek }, (_, dayIndex) => {
+    const date = addCalendarDays(weekStartDate, dayIndex);
+    const lines = linesByDate.get(date) ?? [];
+    const timeLines = lines.map(({ timeLine }) => timeLine);
+    const minutes = sumDistinctMinutes(timeLines);
+    return { date, lines, minutes, overlapMinutes: sumMinutes(timeLines) - minutes };
+  });
+  return { days, minutes: days.reduce((sum, day) => sum + day.minutes, 0) };
+}
