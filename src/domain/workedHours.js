@@ -43,3 +43,16 @@ export function calculateWeekHours(workEntries, resourceId, weekStartDate) {
   });
   return { days, minutes: days.reduce((sum, day) => sum + day.minutes, 0) };
 }
+
+/** Returns one `{ resourceId, date, minutes }` per person or machine and day with time, by the same rules. */
+export function listDailyMinutes(workEntries, kind) {
+  const timeLines = workEntries
+    .flatMap((workEntry) => workEntry.timeLines)
+    .filter((timeLine) => timeLine.kind === kind && !isOpen(timeLine));
+  const groups = groupBy(timeLines, ({ resourceId, startAt }) => `${resourceId} ${toCalendarDate(startAt)}`);
+  return [...groups.values()].map((group) => ({
+    resourceId: group[0].resourceId,
+    date: toCalendarDate(group[0].startAt),
+    minutes: sumDistinctMinutes(group),
+  }));
+}

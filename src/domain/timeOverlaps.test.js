@@ -1,0 +1,36 @@
+import { buildWorkEntry } from '@tests/support/factories';
+import { buildTimeLineBetween } from '@tests/support/timeLineFactories';
+
+import { findOverlaps } from './timeOverlaps';
+
+function buildEntryBetween(startTime, endTime, overrides) {
+  return buildWorkEntry({
+    timeLines: [buildTimeLineBetween(startTime, endTime, { resourceId: 'driver', ...overrides })],
+  });
+}
+
+const morningEntry = buildEntryBetween('08:00', '12:00');
+
+test('reports the minutes that one driver has on two entries', () => {
+  const otherWorkEntry = buildEntryBetween('11:00', '13:00');
+
+  expect(findOverlaps([morningEntry], [morningEntry, otherWorkEntry])).toMatchObject([
+    { workEntry: morningEntry, otherWorkEntry, minutes: 60 },
+  ]);
+});
+
+test('reports both lines of an overlap within one entry', () => {
+  const timeLines = [...morningEntry.timeLines, ...buildEntryBetween('11:30', '13:00').timeLines];
+  const workEntry = buildWorkEntry({ timeLines });
+
+  expect(findOverlaps([workEntry], [workEntry]).map((overlap) => overlap.timeLine)).toEqual(timeLines);
+});
+
+test.each([
+  ['a line of another resource', buildEntryBetween('11:00', '13:00', { resourceId: 'colleague' })],
+  ['a line that starts at the end', buildEntryBetween('12:00', '13:00')],
+  ['an overlap under a minute', buildEntryBetween('11:59:30', '13:00')],
+  ['an open timer', buildEntryBetween('11:00', '13:00', { endAt: null })],
+])('ignores %s', (_, otherWorkEntry) => {
+  expect(findOverlaps([morningEntry], [morningEntry, otherWorkEntry])).toEqual([]);
+});
