@@ -14,10 +14,41 @@ const nodeProject = {
   transformIgnorePatterns: ['/node_modules/(?!flatbush|flatqueue)'],
 };
 
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@fortawesome/react-native-fontawesome',
+  '@shopify/flash-list',
+  'flatbush',
+  'flatqueue',
+];
+
+function createPhoneProject(platformName, componentTestPattern) {
+  return {
+    displayName: platformName,
+    preset: `jest-expo/${platformName}`,
+    testMatch: [componentTestPattern, '<rootDir>/tests/acceptance/**/*.test.jsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    // Under the preset's export conditions, axios resolves every request with undefined data.
+    moduleNameMapper: { ...moduleNameMapper, '^axios$': require.resolve('axios') },
+    modulePathIgnorePatterns: nodeProject.modulePathIgnorePatterns,
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    setupFiles: [
+      '<rootDir>/tests/support/phone/mockExpoModules.js',
+      '<rootDir>/tests/support/phone/mockReactNativeModules.js',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/phone/setUpPhoneTest.js'],
+  };
+}
+
 module.exports = {
   globalSetup: '<rootDir>/tests/support/setTimeZone.js',
   projects: [
     { ...nodeProject, displayName: 'node', testMatch: ['<rootDir>/{src,office,dev}/**/*.test.js'] },
+    createPhoneProject('ios', '<rootDir>/src/**/*.test.jsx'),
+    createPhoneProject('android', '<rootDir>/src/platform/**/*.test.jsx'),
     { ...nodeProject, displayName: 'contract', testMatch: ['<rootDir>/tests/contract/**/*.test.js'] },
   ],
 };
