@@ -1,0 +1,59 @@
+import { TABLES } from '@domain/tables';
+
+import { hasEqualValues } from './attributeValues';
+import { applySyncItems, getSyncItemsByRecordId } from './syncItems';
+
+function isSameRecord(first, second) {
+  return first === second || (first?.version === second?.version && hasEqualValues(first, second));
+}
+
+/**
+ * Maintains the records that screens see: the sync queue applied over the confirmed records, without deleted ones.
+ * A record or a table's Map is replaced only when its content changes.
+ */
+export function createVisibleRecords(workspaceStorage, identity) {
+  /** @type {import('@domain/tables').Records} */
+  let records = Object.fromEntries(TABLES.map((table) => [table, new Map()]));
+
+  function refreshRecords(table, recordIds) {
+    const confirmedRecords = workspaceStorage.getConfirmedRecords(table);
+    const itemsByRecordId = getSyncItemsByRecordId(workspaceStorage.getSyncItems());
+    let changedTable = null;
+    for (const recordId of recordIds) {
+      const record = applySyncItems(confirmedRecords.get(recordId), itemsByRecordId.get(recordId) ?? [], identity);
+      const visibleRecord = record?.deletedAt ? undefined : record;
+      if (!isSameRecord(visibleRecord, records[table].get(recordId))) {
+        changedTable ??= new Map(records[table]);
+        if (visibleRecord) {
+          changedTable.set(recordId, visibleRecord);
+        } else {
+          changedTable.delete(recordId);
+        }
+      }
+    }
+    if (changedTable) {
+      records = { ...records, [table]: changedTable };
+    }
+  }
+
+  function refreshTable(table) {
+    const queuedItems = workspaceStorage.getSyncItems().filter((syncItem) => syncItem.table === table);
+    refreshRecords(table, [
+      ...workspaceStorage.getConfirmedRecords(table).keys(),
+      ...queuedItems.map(({ recordId }) => recordId),
+      ...records[table].keys(),
+    ]);
+  }
+
+  /** @param {import('@services/storage/workspaceStorage').StorageUpdate[]} updates Committed updates. */
+  function refreshUpdatedRecords(updates) {
+    const changedItems = updates.flatMap(({ savedItems = [], removedItems = [] }) => [...savedItems, ...removedItems]);
+    for (const table of TABLES) {
+      const confirmedIds = updates.flatMap((update) => update.confirmedRecords?.[table] ?? []).map(({ id }) => id);
+      const queuedIds = changedItems.filter((syncItem) => syncItem.table === table).map(({ recordId }) => recordId);
+      refreshRecords(table, [...confirmedIds, ...queuedIds]);
+    }
+  }
+
+  return { getRecords: () => records, refreshTable, refreshUpdatedRecords };
+}
