@@ -15,3 +15,15 @@ export function isSectionVisible(detailLevel, section) {
 export function listDroppedSections(currentLevel, nextLevel) {
   return SECTIONS_BY_LEVEL[currentLevel].filter((section) => !isSectionVisible(nextLevel, section));
 }
+
+/** Returns whether workEntry holds data that detailLevel does not show. */
+export function hasHiddenData({ timeLines, quantityLines, notes }, detailLevel) {
+  const isUsedBySection = {
+    machines: timeLines.some((line) => line.kind === 'machine'),
+    consumables: quantityLines.some((line) => line.kind === 'consumable'),
+    production: quantityLines.some((line) => line.kind === 'production'),
+    pauses: timeLines.some((line) => line.pauseMinutes > 0),
+    notes: Boolean(notes),
+  };
+  return listDroppedSections('full', detailLevel).some((section) => isUsedBySection[section]);
+}

@@ -1,4 +1,6 @@
-import { isSectionVisible, listDroppedSections } from './detailLevels';
+import { buildQuantityLine, buildWorkEntry } from '@tests/support/factories';
+
+import { hasHiddenData, isSectionVisible, listDroppedSections } from './detailLevels';
 
 test.each([
   ['basic', 'machines', false],
@@ -15,4 +17,11 @@ test.each([
   ['basic', 'full', []],
 ])('listDroppedSections from %s to %s is %j', (currentLevel, nextLevel, expected) => {
   expect(listDroppedSections(currentLevel, nextLevel)).toEqual(expected);
+});
+
+test.each([
+  ['basic', true],
+  ['standard', false],
+])('hasHiddenData of an entry with a consumable at level %s is %s', (detailLevel, expected) => {
+  expect(hasHiddenData(buildWorkEntry({ quantityLines: [buildQuantityLine()] }), detailLevel)).toBe(expected);
 });

@@ -49,3 +49,7 @@ export function stepQuantity(quantity, step) {
   const sum = new Big(quantity).plus(step);
   return sum.lt(0) ? '0' : sum.toFixed();
 }
+
+export function hasQuantity(quantityLine) {
+  return new Big(quantityLine.quantity).gt(0);
+}

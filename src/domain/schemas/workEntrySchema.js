@@ -1,0 +1,62 @@
+import { array, number, object, string } from 'yup';
+
+import { MAX_LINE_COUNT } from '../limits';
+import { UNITS } from '../quantities';
+import { calculateMinutes, getSpan, isOpen } from '../timeLines';
+import { areaSchema, noteSchema, quantitySchema } from './attributeSchemas';
+
+const PAUSE_MESSAGE = 'record:validation.pauseMinutes';
+const LINE_COUNT_MESSAGE = { key: 'record:validation.lineCount', parameters: { maxCount: MAX_LINE_COUNT } };
+
+export function endsBeforeStart(timeLine) {
+  const { start, end } = getSpan(timeLine);
+  return !isOpen(timeLine) && end < start;
+}
+
+function hasExcessivePause(timeLine) {
+  return !endsBeforeStart(timeLine) && calculateMinutes(timeLine) < 0;
+}
+
+/** The attributes of a time line that a user enters. */
+export const timesSchema = object({
+  startAt: string().required('validation:required'),
+  endAt: string()
+    .nullable()
+    .defined()
+    .test('endAfterStart', 'record:validation.endBeforeStart', (_, { parent }) => !endsBeforeStart(parent)),
+  pauseMinutes: number()
+    .transform((minutes, originalValue) => (originalValue === null ? 0 : minutes))
+    .typeError(PAUSE_MESSAGE)
+    .integer(PAUSE_MESSAGE)
+    .min(0, PAUSE_MESSAGE)
+    .default(0)
+    .test('pauseWithinLine', 'record:validation.pauseTooLong', (_, { parent }) => !hasExcessivePause(parent)),
+});
+
+const timeLineSchema = timesSchema.shape({
+  id: string().required(),
+  kind: string().oneOf(['staff', 'machine']).required(),
+  resourceId: string().required(),
+  pausedAt: string().nullable().default(null),
+  pauseRemainderSeconds: number().default(0),
+});
+
+const quantityLineSchema = object({
+  id: string().required(),
+  kind: string().oneOf(['consumable', 'production']).required(),
+  productId: string().required(),
+  quantity: quantitySchema,
+  unit: string().oneOf(UNITS).required(),
+});
+
+/** The attributes of a work entry that its author may write. */
+export const workEntrySchema = object({
+  orderId: string().required(),
+  fieldIds: array(string().required()).required(),
+  areaHa: areaSchema,
+  date: string().required('validation:required'),
+  status: string().oneOf(['draft', 'submitted']).required(),
+  notes: noteSchema,
+  timeLines: array(timeLineSchema).max(MAX_LINE_COUNT, LINE_COUNT_MESSAGE).required(),
+  quantityLines: array(quantityLineSchema).max(MAX_LINE_COUNT, LINE_COUNT_MESSAGE).required(),
+});

@@ -1,0 +1,40 @@
+import { AppError } from '@domain/AppError';
+import { toCalendarDate } from '@domain/calendarDates';
+import { findByIds } from '@domain/collections';
+import { parseAttributes } from '@domain/schemas/attributeSchemas';
+import { workEntrySchema } from '@domain/schemas/workEntrySchema';
+import { sumAreas } from '@domain/workedArea';
+import { checkWorkEntryEditable } from '@domain/workEntryRules';
+
+/** Returns the work entry with workEntryId, or throws if it is missing or membership may not change it. */
+export function getEditableWorkEntry(records, workEntryId, membership) {
+  const workEntry = records.workEntries.get(workEntryId);
+  if (!workEntry) {
+    throw new AppError('not_found', `work entry id=${workEntryId} does not exist`);
+  }
+  checkWorkEntryEditable(membership, workEntry);
+  return workEntry;
+}
+
+/** Validates attributes and returns the change that writes them. */
+export function buildWorkEntryChange(recordId, attributes) {
+  const payload = parseAttributes(workEntrySchema.pick(Object.keys(attributes)), attributes);
+  return { table: 'workEntries', recordId, op: 'upsert', payload };
+}
+
+/** Returns the attributes of a new draft on one field, or without fieldId on all fields of its order. */
+export function buildDraftAttributes(records, { orderId, fieldId }, now) {
+  const order = records.orders.get(orderId);
+  if (!order) {
+    throw new AppError('not_found', `order id=${orderId} does not exist`);
+  }
+  const fields = findByIds(records.fields, fieldId ? [fieldId] : order.fieldIds);
+  return {
+    orderId,
+    fieldIds: fields.map((field) => field.id),
+    areaHa: sumAreas(fields).toFixed(),
+    date: toCalendarDate(now),
+    status: 'draft',
+    timeLines: [],
+  };
+}

@@ -1,0 +1,105 @@
+import { AppError } from '@domain/AppError';
+import { buildEmptyQuantityLine } from '@domain/prefilledLines';
+import { getCompatibleUnits, hasQuantity } from '@domain/quantities';
+import { hasOpenTimer } from '@domain/timers';
+import { replaceFields, replaceTimeLines, upsertLine } from '@domain/workEntryRules';
+
+import { buildDraftAttributes, buildWorkEntryChange, getEditableWorkEntry } from './workEntryChanges';
+
+function checkUnit({ productId, unit }, products) {
+  const productUnit = products.get(productId)?.unit;
+  if (!getCompatibleUnits(unit).includes(productUnit)) {
+    throw new AppError(
+      'record:errors.incompatibleUnit',
+      `unit=${unit} does not convert to product unit=${productUnit}`,
+    );
+  }
+}
+
+function buildOrderSteps(order) {
+  const payload = { status: 'in_progress' };
+  return order?.status === 'open' ? [{ table: 'orders', recordId: order.id, op: 'upsert', payload }] : [];
+}
+
+/** Every edit is applied to the entry as it is at the time of the write, so a change that was pulled survives. */
+export function createWorkEntryRepository({ replica, createId, getNow, getMembership }) {
+  function writeChanges(workEntryId, buildChanges) {
+    return replica.write((records) =>
+      buildChanges(getEditableWorkEntry(records, workEntryId, getMembership()), records),
+    );
+  }
+
+  function writeAttributes(workEntryId, buildAttributes) {
+    return writeChanges(workEntryId, (workEntry, records) => [
+      buildWorkEntryChange(workEntryId, buildAttributes(workEntry, records)),
+    ]);
+  }
+
+  function saveQuantityLine(workEntryId, quantityLine) {
+    return writeAttributes(workEntryId, ({ quantityLines }, { products }) => {
+      checkUnit(quantityLine, products);
+      return { quantityLines: upsertLine(quantityLines, quantityLine) };
+    });
+  }
+
+  return {
+    /** Creates a draft without time on `{ orderId, fieldId? }`, and resolves to its id. */
+    async createWorkEntry(target) {
+      const workEntryId = createId();
+      await replica.write((records) => [
+        buildWorkEntryChange(workEntryId, buildDraftAttributes(records, target, getNow())),
+      ]);
+      return workEntryId;
+    },
+
+    /** @param {{ areaHa?: string, date?: string, notes?: string | null }} attributes */
+    updateWorkEntry: (workEntryId, attributes) => writeAttributes(workEntryId, () => attributes),
+
+    setFields: (workEntryId, fieldIds) =>
+      writeAttributes(workEntryId, (workEntry, { fields }) => replaceFields(workEntry, fieldIds, fields)),
+
+    /** Adds each of changedLines, or applies its attributes to the line with its id. */
+    saveTimeLines: (workEntryId, changedLines) =>
+      writeAttributes(workEntryId, (workEntry) => {
+        const identifiedLines = changedLines.map((timeLine) => ({ ...timeLine, id: timeLine.id ?? createId() }));
+        return replaceTimeLines(workEntry, identifiedLines.reduce(upsertLine, workEntry.timeLines));
+      }),
+
+    removeTimeLine: (workEntryId, timeLineId) =>
+      writeAttributes(workEntryId, (workEntry) => {
+        const timeLines = workEntry.timeLines.filter(({ id }) => id !== timeLineId);
+        return replaceTimeLines(workEntry, timeLines);
+      }),
+
+    addQuantityLine: (workEntryId, product) =>
+      saveQuantityLine(workEntryId, buildEmptyQuantityLine(createId(), product)),
+
+    saveQuantityLine,
+
+    removeQuantityLine: (workEntryId, quantityLineId) =>
+      writeAttributes(workEntryId, ({ quantityLines }) => ({
+        quantityLines: quantityLines.filter(({ id }) => id !== quantityLineId),
+      })),
+
+    /** Submits the entry without its empty quantity lines, and steps an open order to in_progress. */
+    submitWorkEntry: (workEntryId) =>
+      writeChanges(workEntryId, (workEntry, { orders }) => {
+        if (hasOpenTimer(workEntry)) {
+          throw new AppError('record:errors.openTimer', `work entry id=${workEntryId} has a time line with endAt=null`);
+        }
+        const quantityLines = workEntry.quantityLines.filter(hasQuantity);
+        return [
+          buildWorkEntryChange(workEntryId, { status: 'submitted', quantityLines }),
+          ...buildOrderSteps(orders.get(workEntry.orderId)),
+        ];
+      }),
+
+    deleteDraft: (workEntryId) =>
+      writeChanges(workEntryId, (workEntry) => {
+        if (workEntry.status !== 'draft') {
+          throw new AppError('record:errors.notDraft', `work entry id=${workEntryId} has status=${workEntry.status}`);
+        }
+        return [{ table: 'workEntries', recordId: workEntryId, op: 'delete', payload: {} }];
+      }),
+  };
+}
