@@ -4,7 +4,9 @@ import memoize from 'memoize-one';
 const DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const THOUSANDS_PATTERN = /^([1-9]\d{0,2})([.,])(\d{3})$/;
 
-const getDecimalSeparator = memoize((locale) => (new Intl.NumberFormat(locale).format(1.5).includes(',') ? ',' : '.'));
+export const getDecimalSeparator = memoize((locale) =>
+  new Intl.NumberFormat(locale).format(1.5).includes(',') ? ',' : '.',
+);
 
 /** Returns both unambiguous spellings of text that could be a thousand in locale ("1.250" in German), or null. */
 export function getAmbiguousReadings(text, locale) {

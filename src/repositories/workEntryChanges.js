@@ -1,4 +1,3 @@
-import { AppError } from '@domain/AppError';
 import { toCalendarDate } from '@domain/calendarDates';
 import { findByIds } from '@domain/collections';
 import { parseAttributes } from '@domain/schemas/attributeSchemas';
@@ -6,12 +5,11 @@ import { workEntrySchema } from '@domain/schemas/workEntrySchema';
 import { sumAreas } from '@domain/workedArea';
 import { checkWorkEntryEditable } from '@domain/workEntryRules';
 
+import { getExistingRecord } from './existingRecord';
+
 /** Returns the work entry with workEntryId, or throws if it is missing or membership may not change it. */
 export function getEditableWorkEntry(records, workEntryId, membership) {
-  const workEntry = records.workEntries.get(workEntryId);
-  if (!workEntry) {
-    throw new AppError('not_found', `work entry id=${workEntryId} does not exist`);
-  }
+  const workEntry = getExistingRecord(records, 'workEntries', workEntryId);
   checkWorkEntryEditable(membership, workEntry);
   return workEntry;
 }
@@ -24,10 +22,7 @@ export function buildWorkEntryChange(recordId, attributes) {
 
 /** Returns the attributes of a new draft on one field, or without fieldId on all fields of its order. */
 export function buildDraftAttributes(records, { orderId, fieldId }, now) {
-  const order = records.orders.get(orderId);
-  if (!order) {
-    throw new AppError('not_found', `order id=${orderId} does not exist`);
-  }
+  const order = getExistingRecord(records, 'orders', orderId);
   const fields = findByIds(records.fields, fieldId ? [fieldId] : order.fieldIds);
   return {
     orderId,

@@ -4,6 +4,8 @@ import { getCompatibleUnits, hasQuantity } from '@domain/quantities';
 import { hasOpenTimer } from '@domain/timers';
 import { replaceFields, replaceTimeLines, upsertLine } from '@domain/workEntryRules';
 
+import { getExistingRecord } from './existingRecord';
+import { buildForwardSteps } from './orderChanges';
 import { buildDraftAttributes, buildWorkEntryChange, getEditableWorkEntry } from './workEntryChanges';
 
 function checkUnit({ productId, unit }, products) {
@@ -14,11 +16,6 @@ function checkUnit({ productId, unit }, products) {
       `unit=${unit} does not convert to product unit=${productUnit}`,
     );
   }
-}
-
-function buildOrderSteps(order) {
-  const payload = { status: 'in_progress' };
-  return order?.status === 'open' ? [{ table: 'orders', recordId: order.id, op: 'upsert', payload }] : [];
 }
 
 /** Every edit is applied to the entry as it is at the time of the write, so a change that was pulled survives. */
@@ -83,14 +80,14 @@ export function createWorkEntryRepository({ replica, createId, getNow, getMember
 
     /** Submits the entry without its empty quantity lines, and steps an open order to in_progress. */
     submitWorkEntry: (workEntryId) =>
-      writeChanges(workEntryId, (workEntry, { orders }) => {
+      writeChanges(workEntryId, (workEntry, records) => {
         if (hasOpenTimer(workEntry)) {
           throw new AppError('record:errors.openTimer', `work entry id=${workEntryId} has a time line with endAt=null`);
         }
         const quantityLines = workEntry.quantityLines.filter(hasQuantity);
         return [
           buildWorkEntryChange(workEntryId, { status: 'submitted', quantityLines }),
-          ...buildOrderSteps(orders.get(workEntry.orderId)),
+          ...buildForwardSteps(getExistingRecord(records, 'orders', workEntry.orderId), 'in_progress'),
         ];
       }),
 
