@@ -28,13 +28,22 @@ export function buildBoundary(vertices, holes = []) {
   if (vertices.length === 0) {
     return null;
   }
-  return { type: 'Polygon', coordinates: [removeRepeatedVertices([...vertices, vertices[0]]), ...holes] };
+  const exterior = removeRepeatedVertices([...vertices, vertices[0]]);
+  return { type: 'Polygon', coordinates: [exterior.length > 1 ? exterior : [vertices[0], vertices[0]], ...holes] };
 }
 
 /** Returns the arguments from which buildBoundary builds boundary, which may be null. */
 export function splitBoundary(boundary) {
   const [exterior = [], ...holes] = boundary?.coordinates ?? [];
   return { vertices: exterior.slice(0, -1), holes };
+}
+
+/** Returns vertices with position inserted into the nearest edge of their closed ring. */
+export function insertIntoNearestEdge(vertices, position) {
+  const distances = vertices.map((start, index) =>
+    calculatePathDistance(position, [start, vertices[(index + 1) % vertices.length]]),
+  );
+  return vertices.toSpliced(distances.indexOf(Math.min(...distances)) + 1, 0, convertToVertex(position));
 }
 
 function listEdges(ring) {

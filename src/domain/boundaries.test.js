@@ -1,7 +1,7 @@
 import { SQUARE_CORNERS } from '@tests/support/factories';
 import { buildFix, buildPolygon, buildRing, buildSquareRing } from '@tests/support/fieldGeometry';
 
-import { appendWalkFix, buildBoundary, findBoundaryError, splitBoundary } from './boundaries';
+import { appendWalkFix, buildBoundary, findBoundaryError, insertIntoNearestEdge, splitBoundary } from './boundaries';
 import { calculateAreaHa } from './geometry';
 import { MAX_BOUNDARY_VERTEX_COUNT } from './limits';
 
@@ -30,12 +30,20 @@ describe('buildBoundary', () => {
     expect(buildBoundary([A, B, B, C, A]).coordinates).toEqual([[A, B, C, A]]);
   });
 
+  test('keeps a single vertex', () => {
+    expect(splitBoundary(buildBoundary([A])).vertices).toEqual([A]);
+  });
+
   test('is the inverse of splitBoundary', () => {
     const boundary = buildPolygon(buildSquareRing({}), buildSquareRing({ east: 40, north: 40, side: 20 }));
     const { vertices, holes } = splitBoundary(boundary);
 
     expect(buildBoundary(vertices, holes)).toEqual(boundary);
   });
+});
+
+test('insertIntoNearestEdge inserts between the ends of that edge', () => {
+  expect(insertIntoNearestEdge(SQUARE_CORNERS, { lng: 10.002, lat: 52.0004 })).toEqual([A, B, [10.002, 52.0004], C, D]);
 });
 
 describe('findBoundaryError', () => {

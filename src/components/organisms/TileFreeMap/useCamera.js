@@ -1,0 +1,54 @@
+import { useEffect, useMemo, useState } from 'react';
+import { Easing, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useDebouncedCallback } from 'use-debounce';
+
+import { fitCamera, getUncoveredCenter, zoomCamera } from './camera';
+
+const REDRAW_DELAY_MS = 60;
+const MAX_REDRAW_DELAY_MS = 300;
+
+export const CAMERA_TIMING = { duration: 400, easing: Easing.out(Easing.cubic) };
+
+/** `camera` changes every frame on the UI thread. `drawnCamera` trails it, and is the one that React draws for. */
+export function useCamera({ focusBounds, size, insets, onUserMove }) {
+  const { top, right, bottom, left } = insets;
+  const focusCamera = useMemo(
+    () => fitCamera(focusBounds, size, { top, right, bottom, left }),
+    [focusBounds, size, top, right, bottom, left],
+  );
+  const camera = useSharedValue(focusCamera);
+  const [drawnCamera, setDrawnCamera] = useState(focusCamera);
+  const scheduleRedraw = useDebouncedCallback(setDrawnCamera, REDRAW_DELAY_MS, { maxWait: MAX_REDRAW_DELAY_MS });
+
+  // Once the user has moved away from focusBounds, a change of size or insets must not return there.
+  const [overriddenBounds, setOverriddenBounds] = useState(null);
+  const isOverridden = overriddenBounds === focusBounds;
+
+  useEffect(() => {
+    if (!isOverridden && camera.get() !== focusCamera) {
+      camera.set(withTiming(focusCamera, CAMERA_TIMING));
+    }
+  }, [camera, focusCamera, isOverridden]);
+
+  useAnimatedReaction(
+    () => camera.get(),
+    (currentCamera, previousCamera) => {
+      if (previousCamera) {
+        scheduleOnRN(scheduleRedraw, currentCamera);
+      }
+    },
+  );
+
+  function startUserMove() {
+    setOverriddenBounds(focusBounds);
+    onUserMove?.();
+  }
+
+  function zoomBy(factor, focalPoint = getUncoveredCenter(size, insets)) {
+    startUserMove();
+    camera.set(withTiming(zoomCamera(camera.get(), factor, focalPoint), CAMERA_TIMING));
+  }
+
+  return { camera, drawnCamera, startUserMove, zoomBy };
+}

@@ -1,0 +1,23 @@
+import { compareStrings } from './collections';
+import { getOrdersByCustomerId } from './recordIndexes';
+
+const UNFINISHED_STATUSES = ['in_progress', 'open'];
+const LATEST_DATE = '9999-12-31';
+
+function compareUrgency(first, second) {
+  return (
+    UNFINISHED_STATUSES.indexOf(first.status) - UNFINISHED_STATUSES.indexOf(second.status) ||
+    compareStrings(first.plannedDate ?? LATEST_DATE, second.plannedDate ?? LATEST_DATE)
+  );
+}
+
+/** Returns the unfinished orders that include field: those in progress first, then by planned date. */
+export function findUnfinishedOrders(ordersById, field) {
+  return (getOrdersByCustomerId(ordersById).get(field.customerId) ?? [])
+    .filter((order) => UNFINISHED_STATUSES.includes(order.status) && order.fieldIds.includes(field.id))
+    .sort(compareUrgency);
+}
+
+export function isFieldInUse({ orders, workEntries }, fieldId) {
+  return [...orders.values(), ...workEntries.values()].some(({ fieldIds }) => fieldIds.includes(fieldId));
+}
