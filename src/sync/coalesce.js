@@ -1,5 +1,4 @@
-import { applyPatch, createPatch, isEmptyPatch, revertPatch } from './patches';
-import { toPayload } from './recordAttributes';
+import { applyPatch, createPatch, isEmptyPatch, mergePatch, revertPatch } from './patches';
 
 /** For each kind of queued item, the kinds of later item that coalesce into it. */
 const COALESCING_KINDS = {
@@ -29,22 +28,19 @@ export function canCoalesce(earlierItem, laterItem) {
  * @param {object} record The record as the screens show it.
  */
 export function coalesceItems(earlierItem, laterItem, record) {
-  const { table, kind, sequence, contextValues } = earlierItem;
-  const changedRecord = [earlierItem, laterItem].reduce(applyPatch, record);
-
-  if (kind === 'create') {
-    const payload = applyPatch(earlierItem.payload, laterItem);
-    return laterItem.kind === 'delete'
-      ? null
-      : { ...laterItem, kind, sequence, payload, baseValues: {}, contextValues };
-  }
-
-  // Reverting in reverse order leaves the earliest base value in each merge unit.
-  const baseRecord = [laterItem, earlierItem].reduce(revertPatch, changedRecord);
+  const { table, kind, sequence, baseVersion, contextValues } = earlierItem;
   if (laterItem.kind === 'delete') {
-    // It keeps its position at the end of the queue, behind the changes that remove references to the record.
-    return { ...laterItem, baseValues: toPayload(baseRecord) };
+    // A delete stays at the end of the queue, behind the changes that remove references to the record.
+    return kind === 'create' ? null : { ...laterItem, baseValues: revertPatch(laterItem.baseValues, earlierItem) };
   }
+  const coalescedItem = { ...laterItem, kind, sequence, baseVersion, contextValues };
+  if (kind === 'create') {
+    const payload = { ...earlierItem.payload, ...mergePatch(record, laterItem).values };
+    return { ...coalescedItem, payload, baseValues: {} };
+  }
+  const changedRecord = applyPatch(record, laterItem);
+  // Reverting the later item first leaves the earliest base value in each merge unit.
+  const baseRecord = revertPatch(revertPatch(changedRecord, laterItem), earlierItem);
   const patch = createPatch(table, baseRecord, changedRecord);
-  return isEmptyPatch(patch) ? null : { ...laterItem, ...patch, sequence, contextValues };
+  return isEmptyPatch(patch) ? null : { ...coalescedItem, ...patch };
 }

@@ -1,6 +1,8 @@
 import { MAX_NAME_LENGTH } from '@domain/limits';
 
+import { pickValues } from './attributeValues';
 import { canCoalesce, coalesceItems } from './coalesce';
+import { getMergeUnits } from './merge';
 import { isOrderStep } from './orderSteps';
 import { createPatch, isEmptyPatch } from './patches';
 import { toPayload } from './recordAttributes';
@@ -26,9 +28,10 @@ function getUpdateKind(table, record, payload, role) {
 }
 
 /** Leaves out lists, boundaries and long notes, so that the size of an item does not depend on them. */
-function pickShortValues(values) {
+function pickShortUnits(table, values) {
   const isShort = (value) => value === null || (typeof value !== 'object' && String(value).length <= MAX_NAME_LENGTH);
-  return Object.fromEntries(Object.entries(values).filter(([, value]) => isShort(value)));
+  const units = [...getMergeUnits(table, Object.keys(values)).values()];
+  return pickValues(values, units.filter((names) => names.every((name) => isShort(values[name]))).flat());
 }
 
 /** Returns the content of the item for change, or null if change has no effect on record. */
@@ -48,7 +51,7 @@ function describeChange(change, record, role) {
   const kind = getUpdateKind(table, seenValues, patch.payload, role);
   return kind === 'accept'
     ? { kind, payload: patch.payload, baseValues: seenValues }
-    : { kind, ...patch, contextValues: pickShortValues(seenValues) };
+    : { kind, ...patch, contextValues: pickShortUnits(table, seenValues) };
 }
 
 /** Returns the items of one record after change, given its queuedItems before. */
@@ -86,7 +89,11 @@ export function enqueueChanges(changes, context) {
   const createdItems = [];
   for (const change of changes) {
     const queuedItems = itemsByRecordId.get(change.recordId) ?? storedItemsByRecordId.get(change.recordId) ?? [];
-    const nextItems = enqueueChange(queuedItems, change, context);
+    // Between two pages of a pull, the confirmed record is ahead of the one that the user sees.
+    const seenRecord = itemsByRecordId.has(change.recordId)
+      ? null
+      : context.records[change.table]?.get(change.recordId);
+    const nextItems = enqueueChange(queuedItems, { ...change, baseRecord: change.baseRecord ?? seenRecord }, context);
     createdItems.push(...nextItems.filter((syncItem) => !queuedItems.includes(syncItem)));
     itemsByRecordId.set(change.recordId, nextItems);
   }

@@ -70,13 +70,13 @@ export async function openReplica(options) {
   }
 
   function publishUpdate(update, previous) {
-    if (update.hasMorePages) {
+    if (update.isPulledPage) {
       deferredUpdates.push(update);
       return;
     }
-    const earlierPages = update.hasMorePages === false ? deferredUpdates.splice(0) : [];
+    const pulledPages = update.isPullComplete ? deferredUpdates.splice(0) : [];
     if (getSyncState().generation === previous.syncState.generation) {
-      refreshUpdatedRecords([...earlierPages, update]);
+      refreshUpdatedRecords([...pulledPages, update]);
     } else {
       TABLES.forEach(refreshTable);
     }
@@ -90,7 +90,7 @@ export async function openReplica(options) {
 
   /**
    * Stores the StorageUpdate that buildUpdate(context) returns, shows it, and resolves to it. Transactions run one at
-   * a time. The update of a pulled page also has `hasMorePages`, and is shown with the last page.
+   * a time. An update with `isPulledPage` is shown only with the next one that has `isPullComplete`.
    */
   function runTransaction(buildUpdate) {
     return runExclusively(async () => {

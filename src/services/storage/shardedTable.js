@@ -22,7 +22,7 @@ export function createShardedTable(storage, keyPrefix) {
     }
   }
 
-  /** An interrupted split leaves a record in two shards. The copy in the later shard counts. */
+  /** Omits a record that another shard supersedes. */
   function copyShard(shardIndex) {
     return (shards[shardIndex] ?? []).filter((record) => shardIndexById.get(record.id) === shardIndex);
   }
@@ -34,7 +34,9 @@ export function createShardedTable(storage, keyPrefix) {
       .sort((first, second) => first - second);
     const shardKeys = shardIndexes.map((shardIndex) => keyPrefix + shardIndex);
     const storedShards = await readValues(storage, shardKeys);
-    storedShards.forEach((records, index) => setShard(shardIndexes[index], records));
+    // An interrupted write can leave a record in two shards. The higher version counts, then the later shard.
+    const isCurrent = (record) => record.version >= (recordsById.get(record.id)?.version ?? 0);
+    storedShards.forEach((records, index) => setShard(shardIndexes[index], records.filter(isCurrent)));
   }
 
   /** Returns a Map from shard index to the new content of each shard that records change. */
