@@ -1,0 +1,50 @@
+import { groupBy } from './collections';
+import { hasOrderParents } from './orderRules';
+import { getOrdersByCustomerId } from './recordIndexes';
+
+function getSectionKey({ plannedDate, status: orderStatus }, today) {
+  if (plannedDate === today) {
+    return 'today';
+  }
+  if (orderStatus === 'done' || orderStatus === 'invoiced') {
+    return 'finished';
+  }
+  if (plannedDate === null) {
+    return 'unplanned';
+  }
+  return plannedDate < today ? 'overdue' : 'upcoming';
+}
+
+// Sorting the distinct dates needs no comparator call per order, which is most of a sort's time on Hermes.
+function sortByPlannedDate(orders, { isDescending }) {
+  const ordersByDate = groupBy(orders, (order) => order.plannedDate ?? '');
+  const dates = [...ordersByDate.keys()].sort();
+  return (isDescending ? dates.reverse() : dates).flatMap((date) => ordersByDate.get(date));
+}
+
+/** Returns the orders of customerId, or all orders if it is null, except those whose parents have not arrived. */
+export function selectOrders(records, customerId) {
+  const { orders } = records;
+  const candidates = customerId === null ? [...orders.values()] : (getOrdersByCustomerId(orders).get(customerId) ?? []);
+  return candidates.filter((order) => hasOrderParents(records, order));
+}
+
+export function selectUninvoicedOrders(records) {
+  return [...records.orders.values()].filter((order) => order.status !== 'invoiced' && hasOrderParents(records, order));
+}
+
+export function countOrdersByStatus(orders) {
+  const counts = { open: 0, in_progress: 0, done: 0, invoiced: 0 };
+  for (const order of orders) {
+    counts[order.status] += 1;
+  }
+  return counts;
+}
+
+/** Returns the non-empty sections of the order list as `{ key, orders }`, each sorted from today outwards. */
+export function buildOrderSections(orders, today) {
+  const ordersBySection = groupBy(orders, (order) => getSectionKey(order, today));
+  return ['today', 'overdue', 'upcoming', 'unplanned', 'finished']
+    .filter((key) => ordersBySection.has(key))
+    .map((key) => ({ key, orders: sortByPlannedDate(ordersBySection.get(key), { isDescending: key !== 'upcoming' }) }));
+}
