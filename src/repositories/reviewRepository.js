@@ -1,0 +1,100 @@
+import { AppError } from '@domain/AppError';
+import { freezeRates, getCurrentRates } from '@domain/frozenRates';
+import { checkNotInvoiced, hasReachedStatus } from '@domain/orderRules';
+import { checkOwner } from '@domain/permissions';
+import { getPricingLookups } from '@domain/pricing';
+import { parseAttributes } from '@domain/schemas/attributeSchemas';
+import { reviewNoteSchema } from '@domain/schemas/reviewNoteSchema';
+import { hasEqualValues } from '@sync/attributeValues';
+import { toPayload } from '@sync/recordAttributes';
+
+import { getExistingRecord } from './existingRecord';
+import { buildForwardSteps, buildOrderChange } from './orderChanges';
+
+function buildReviewChange(baseRecord, payload) {
+  return { table: 'workEntries', recordId: baseRecord.id, op: 'upsert', payload, baseRecord };
+}
+
+function getWorkEntryWithStatus(records, workEntryId, expectedStatus) {
+  const workEntry = getExistingRecord(records, 'workEntries', workEntryId);
+  if (workEntry.status !== expectedStatus) {
+    const message = `work entry id=${workEntryId} has status=${workEntry.status}, expected ${expectedStatus}`;
+    throw new AppError('review:errors.entryChanged', message);
+  }
+  return workEntry;
+}
+
+function buildAcceptChange(records, reviewedWorkEntry) {
+  const workEntry = getWorkEntryWithStatus(records, reviewedWorkEntry.id, 'submitted');
+  if (!hasEqualValues(toPayload(workEntry), toPayload(reviewedWorkEntry))) {
+    throw new AppError('review:errors.entryChanged', `work entry id=${workEntry.id} differs from the reviewed one`);
+  }
+  checkNotInvoiced(getExistingRecord(records, 'orders', workEntry.orderId));
+  const rates = freezeRates(workEntry, getPricingLookups(records, workEntry));
+  return buildReviewChange(reviewedWorkEntry, { status: 'accepted', reviewNote: null, ...rates });
+}
+
+function buildFollowUpOrder(records, workEntry) {
+  const order = getExistingRecord(records, 'orders', workEntry.orderId);
+  return {
+    customerId: order.customerId,
+    taskTemplateId: order.taskTemplateId,
+    fieldIds: workEntry.fieldIds.filter((fieldId) => records.fields.has(fieldId)),
+    plannedDate: workEntry.date,
+    status: hasReachedStatus(order, 'done') ? 'done' : 'in_progress',
+  };
+}
+
+export function createReviewRepository({ replica, createId, getMembership }) {
+  function writeAsOwner(buildChanges) {
+    return replica.write((records) => {
+      checkOwner(getMembership());
+      return buildChanges(records);
+    });
+  }
+
+  return {
+    /** Accepts all reviewedWorkEntries or none. Each is the record that the owner saw, and must still be current. */
+    acceptWorkEntries: (reviewedWorkEntries) =>
+      writeAsOwner((records) => reviewedWorkEntries.map((workEntry) => buildAcceptChange(records, workEntry))),
+
+    returnWorkEntry: (workEntryId, reviewNote) =>
+      writeAsOwner((records) => {
+        const payload = { ...parseAttributes(reviewNoteSchema, { reviewNote }), status: 'draft' };
+        return [buildReviewChange(getWorkEntryWithStatus(records, workEntryId, 'submitted'), payload)];
+      }),
+
+    moveWorkEntry: (workEntryId, orderId) =>
+      writeAsOwner((records) => {
+        const workEntry = getWorkEntryWithStatus(records, workEntryId, 'submitted');
+        const order = getExistingRecord(records, 'orders', orderId);
+        checkNotInvoiced(order);
+        return [buildReviewChange(workEntry, { orderId }), ...buildForwardSteps(order, 'in_progress')];
+      }),
+
+    /** The new order has the customer and the task template of the current one. */
+    moveWorkEntryToNewOrder: (workEntryId) =>
+      writeAsOwner((records) => {
+        const workEntry = getWorkEntryWithStatus(records, workEntryId, 'submitted');
+        const orderId = createId();
+        return [
+          buildOrderChange(orderId, buildFollowUpOrder(records, workEntry)),
+          buildReviewChange(workEntry, { orderId }),
+        ];
+      }),
+
+    /** The work entry keeps its frozen rates. */
+    reopenWorkEntry: (workEntryId) =>
+      writeAsOwner((records) => {
+        const workEntry = getWorkEntryWithStatus(records, workEntryId, 'accepted');
+        checkNotInvoiced(getExistingRecord(records, 'orders', workEntry.orderId));
+        return [buildReviewChange(workEntry, { status: 'submitted' })];
+      }),
+
+    applyCurrentRates: (workEntryId) =>
+      writeAsOwner((records) => {
+        const workEntry = getWorkEntryWithStatus(records, workEntryId, 'submitted');
+        return [buildReviewChange(workEntry, getCurrentRates(workEntry, getPricingLookups(records, workEntry)))];
+      }),
+  };
+}
