@@ -1,0 +1,39 @@
+import { addCalendarDays, isDateInRange } from '../calendarDates';
+import { compareStrings, findByIds, groupBy, sortByName } from '../collections';
+import { listDailyMinutes } from '../workedHours';
+
+function sumItemMinutes(items) {
+  return items.reduce((sum, item) => sum + item.minutes, 0);
+}
+
+/** Compares UTC instants as text, with a day to spare for the time zone, so that the scan parses no date. */
+function selectWorkEntriesNearPeriod(workEntries, period) {
+  const lowerBound = addCalendarDays(period.startDate, -1);
+  const upperBound = addCalendarDays(period.endDate, 2);
+  const isNearPeriod = ({ startAt }) => startAt > lowerBound && startAt < upperBound;
+  return [...workEntries.values()].filter((workEntry) => workEntry.timeLines.some(isNearPeriod));
+}
+
+function listDaysInPeriod(workEntries, kind, period) {
+  return listDailyMinutes(workEntries, kind).filter((day) => day.minutes > 0 && isDateInRange(day.date, period));
+}
+
+/**
+ * Returns the minutes in period of each person (kind staff) or machine (kind machine), in total and per day. Drafts
+ * are left out, and draftMinutes says how much time they hold.
+ */
+export function buildHoursReport(records, period, locale, kind) {
+  const workEntries = selectWorkEntriesNearPeriod(records.workEntries, period);
+  const countedWorkEntries = workEntries.filter((workEntry) => workEntry.status !== 'draft');
+  const drafts = workEntries.filter((workEntry) => workEntry.status === 'draft');
+  const days = listDaysInPeriod(countedWorkEntries, kind, period).sort((first, second) =>
+    compareStrings(first.date, second.date),
+  );
+  const daysByResourceId = groupBy(days, (day) => day.resourceId);
+  const resources = findByIds(kind === 'staff' ? records.staff : records.machines, [...daysByResourceId.keys()]);
+  const rows = sortByName(resources, locale).map((resource) => {
+    const resourceDays = daysByResourceId.get(resource.id);
+    return { resource, days: resourceDays, minutes: sumItemMinutes(resourceDays) };
+  });
+  return { rows, minutes: sumItemMinutes(rows), draftMinutes: sumItemMinutes(listDaysInPeriod(drafts, kind, period)) };
+}

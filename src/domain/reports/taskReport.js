@@ -1,0 +1,49 @@
+import { isDateInRange } from '../calendarDates';
+import { groupBy } from '../collections';
+import { sumDecimals } from '../decimals';
+import { roundAmount } from '../orderTotals';
+import { calculateTotals, getPricingLookups } from '../pricing';
+import { sumAreas } from '../workedArea';
+
+/** Returns the task template of a work entry, or its parent for a phone-added copy. */
+function findReportedTaskTemplate(records, workEntry) {
+  const { taskTemplate } = getPricingLookups(records, workEntry);
+  return records.taskTemplates.get(taskTemplate?.parentId) ?? taskTemplate;
+}
+
+function buildRow(records, taskTemplate, workEntries) {
+  const { revenue, cost, margin } = calculateTotals(records, workEntries);
+  return {
+    taskTemplate,
+    workEntryCount: workEntries.length,
+    areaHa: sumAreas(workEntries),
+    revenue: roundAmount(revenue),
+    cost: cost && roundAmount(cost),
+    margin: margin && roundAmount(margin),
+  };
+}
+
+function sumColumn(rows, columnName) {
+  const amounts = rows.map((row) => row[columnName]);
+  return amounts.includes(null) ? null : sumDecimals(amounts);
+}
+
+/**
+ * Returns the rounded totals of the submitted and accepted work in period per task template, by falling revenue, and
+ * the sum of each column. Cost and margin are null until a newly promoted owner has pulled the costs.
+ */
+export function buildTaskReport(records, period) {
+  const workEntries = [...records.workEntries.values()].filter(
+    (workEntry) => workEntry.status !== 'draft' && isDateInRange(workEntry.date, period),
+  );
+  const rows = [...groupBy(workEntries, (workEntry) => findReportedTaskTemplate(records, workEntry))]
+    .filter(([taskTemplate]) => taskTemplate !== undefined)
+    .map(([taskTemplate, taskWorkEntries]) => buildRow(records, taskTemplate, taskWorkEntries))
+    .sort((first, second) => second.revenue.cmp(first.revenue));
+  return {
+    rows,
+    revenue: sumColumn(rows, 'revenue'),
+    cost: sumColumn(rows, 'cost'),
+    margin: sumColumn(rows, 'margin'),
+  };
+}
