@@ -1,9 +1,8 @@
 import Slider from '@react-native-community/slider';
-import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '@context/FormattersContext';
 import { useTheme } from '@context/ThemeContext';
-import { RADIUS_STEPS_KM } from '@domain/radius';
+import { METERS_PER_KILOMETER, RADIUS_STEPS_KM } from '@domain/radius';
+import { useLengthFormatter } from '@i18n/useLengthFormatter';
 import { sizes } from '@themes/layout';
 
 import { AppText } from '../atoms/AppText';
@@ -12,13 +11,12 @@ import { Row } from '../atoms/Row';
 
 /** Selects one of RADIUS_STEPS_KM. */
 export function RadiusSlider({ label, radiusKm, isDisabled = false, onChange }) {
-  const { t } = useTranslation('map');
   const { colors } = useTheme();
-  const { formatDecimalInput } = useFormatters();
+  const formatLength = useLengthFormatter();
   const activeColor = isDisabled ? colors.outline : colors.primary;
 
   function formatRadius(kilometers) {
-    return t('view.kilometers', { kilometers: formatDecimalInput(String(kilometers)) });
+    return formatLength(kilometers * METERS_PER_KILOMETER);
   }
 
   return (

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { useFormatters } from '@context/FormattersContext';
 import { useTheme } from '@context/ThemeContext';
+import { useLengthFormatter } from '@i18n/useLengthFormatter';
 
 import { roundDownToScaleStep } from './camera';
 import { styles } from './TileFreeMap.styles';
@@ -11,14 +11,14 @@ const MAX_BAR_WIDTH_DP = 88;
 
 export function ScaleBar({ metersPerDp }) {
   const { colors } = useTheme();
-  const { formatDistance } = useFormatters();
+  const formatLength = useLengthFormatter();
   const lengthMeters = roundDownToScaleStep(MAX_BAR_WIDTH_DP * metersPerDp);
 
   return (
     <View aria-hidden style={styles.scale}>
       <View style={[styles.scaleBar, { width: lengthMeters / metersPerDp, borderColor: colors.onSurface }]} />
       <AppText variant="pill" allowFontScaling={false}>
-        {formatDistance(lengthMeters)}
+        {formatLength(lengthMeters)}
       </AppText>
     </View>
   );
