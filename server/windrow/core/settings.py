@@ -4,7 +4,9 @@ import re
 from pathlib import Path
 from typing import Annotated
 
-from pydantic import Field, SecretStr, field_validator
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from pydantic import DirectoryPath, Field, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -26,3 +28,13 @@ class Settings(DatabaseSettings):
     jwt_secret: Annotated[SecretStr, Field(min_length=32)]
     media_directory: Path
     cors_origins: list[str] = []
+    office_directory: DirectoryPath | None = None
+    access_token_lifetime_seconds: PositiveInt = 15 * 60
+
+
+async def get_settings(connection: HTTPConnection) -> Settings:
+    settings: Settings = connection.app.state.settings
+    return settings
+
+
+SettingsDependency = Annotated[Settings, Depends(get_settings)]

@@ -1,0 +1,31 @@
+from http import HTTPStatus
+
+from fastapi import APIRouter
+
+from windrow.auth import service
+from windrow.auth.schemas import LoginRequest, LoginResponse, LogoutRequest, RefreshRequest, RefreshResponse
+from windrow.core.database import PasswordSessionDependency, SessionDependency
+from windrow.core.settings import SettingsDependency
+
+router = APIRouter(prefix="/auth", tags=["auth"])
+
+
+@router.post("/login")
+def log_in(body: LoginRequest, session: PasswordSessionDependency, settings: SettingsDependency) -> LoginResponse:
+    """List the user's memberships, with an access token for the first."""
+    user = service.authenticate_user(session, body.email, body.password)
+    return service.issue_tokens(session, settings, user)
+
+
+@router.post("/refresh")
+def refresh_access_token(
+    body: RefreshRequest, session: SessionDependency, settings: SettingsDependency
+) -> RefreshResponse:
+    """Issue an access token for the user's membership in companyId."""
+    return RefreshResponse(token=service.refresh_access_token(session, settings, body.refresh_token, body.company_id))
+
+
+@router.post("/logout", status_code=HTTPStatus.NO_CONTENT)
+def log_out(body: LogoutRequest, session: SessionDependency) -> None:
+    """Revoke refreshToken and its access tokens. An unknown token gets the same answer."""
+    service.revoke_refresh_token(session, body.refresh_token)

@@ -1,0 +1,11 @@
+"""Input limits. src/domain/limits.js holds those that the app's forms enforce first."""
+
+MAX_NAME_LENGTH = 200
+MAX_NOTE_LENGTH = 10_000
+MAX_BOUNDARY_VERTEX_COUNT = 5_000
+MAX_LINE_COUNT = 500
+MAX_PHOTO_COUNT = 100
+MAX_ID_LIST_LENGTH = 5_000
+MAX_PUSH_ITEM_COUNT = 500
+MAX_PUSH_BYTES = 5 * 1024 * 1024
+MAX_PHOTO_BYTES = 15 * 1024 * 1024

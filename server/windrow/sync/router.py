@@ -1,0 +1,27 @@
+from fastapi import APIRouter, Response
+
+from windrow.auth.dependencies import AccessClaimsDependency, MembershipDependency
+from windrow.auth.service import authenticate_membership
+from windrow.core.database import SessionDependency, SnapshotSessionDependency
+from windrow.core.limits import MAX_PUSH_BYTES
+from windrow.sync.pull_service import pull_page
+from windrow.sync.push_service import push_items
+from windrow.sync.schemas import PullResponse, PushRequest, PushResponse
+
+router = APIRouter(prefix="/sync", tags=["sync"], max_body_size=MAX_PUSH_BYTES)
+
+
+@router.get("/pull", response_model=PullResponse)
+def pull_changes(
+    claims: AccessClaimsDependency, session: SnapshotSessionDependency, since: str | None = None
+) -> Response:
+    """Return the records that changed after the cursor in since, one page at a time."""
+    membership = authenticate_membership(session, claims)
+    page_json = pull_page(session, membership, since)
+    return Response(page_json, media_type="application/json", headers={"Cache-Control": "no-store"})
+
+
+@router.post("/push")
+def push_changes(body: PushRequest, membership: MembershipDependency, session: SessionDependency) -> PushResponse:
+    """Apply each item at most once. An invalid item is rejected alone, unless it has no valid id."""
+    return PushResponse(results=push_items(session, membership, body.items))
