@@ -1,5 +1,6 @@
 import Big from 'big.js';
 
+import { groupBy } from './collections';
 import { sumDecimals } from './decimals';
 
 /** Maps a unit to the units that it converts to, each with the factor of that conversion. */
@@ -52,4 +53,13 @@ export function stepQuantity(quantity, step) {
 
 export function hasQuantity(quantityLine) {
   return new Big(quantityLine.quantity).gt(0);
+}
+
+/** Returns one `{ quantity, unit }` for each unit in which production was recorded. */
+export function sumProductionByUnit(quantityLines) {
+  const productionLines = quantityLines.filter((line) => line.kind === 'production' && hasQuantity(line));
+  return [...groupBy(productionLines, (line) => line.unit)].map(([unit, lines]) => ({
+    unit,
+    quantity: sumDecimals(lines.map((line) => line.quantity)),
+  }));
 }

@@ -36,6 +36,11 @@ export function hasOpenTimer(workEntry) {
   return workEntry.timeLines.some(isOpen);
 }
 
+/** Returns the timer that stands for a whole entry: its first running one, or else its first paused one. */
+export function findMainTimer({ timeLines }) {
+  return timeLines.find(isRunning) ?? timeLines.find(isPaused);
+}
+
 /** Returns the seconds that an open timer shows: the time since its start, less its pauses. */
 export function calculateElapsedSeconds(timeLine, now) {
   return getCountedTime(timeLine, now) - getZeroTime(timeLine);

@@ -1,18 +1,17 @@
 /**
- * Returns where a work entry stands on its way to the office. syncItems are the queued items of that entry.
+ * Returns where a work entry stands on its way to the office. syncState is its result of getRecordSyncState.
  *
  * @returns {'conflict' | 'failed' | 'draft' | 'returned' | 'pending' | 'received' | 'accepted'}
  */
-export function getWorkEntryState({ status, reviewNote }, syncItems = []) {
-  const blockedItem = syncItems.find((syncItem) => syncItem.status !== 'pending');
-  if (blockedItem) {
-    return blockedItem.status;
+export function getWorkEntryState({ status, reviewNote }, syncState) {
+  if (syncState === 'failed' || syncState === 'conflict') {
+    return syncState;
   }
   if (status === 'draft') {
     return reviewNote ? 'returned' : 'draft';
   }
   if (status === 'submitted') {
-    return syncItems.length > 0 ? 'pending' : 'received';
+    return syncState ?? 'received';
   }
   return 'accepted';
 }

@@ -10,17 +10,26 @@ export const ORDER_GROUPS = ['today', 'inProgress', 'open'];
 /** Sorts after every calendar date. */
 const UNPLANNED_DATE = '9999';
 
-function compareNewestFirst(first, second) {
-  return (
-    compareStrings(second.date, first.date) ||
-    compareStrings(getFirstStartAt(second.timeLines) ?? '', getFirstStartAt(first.timeLines) ?? '')
-  );
+function haveSameItems([first], [second]) {
+  return first.length === second.length && first.every((item, index) => item === second[index]);
 }
 
-/** Lists the work entries that a user created, newest first. */
-export const listOwnWorkEntries = memoize((workEntries, userId) =>
-  [...workEntries.values()].filter((workEntry) => workEntry.createdBy === userId).sort(compareNewestFirst),
-);
+export function sortNewestFirst(workEntries) {
+  return workEntries
+    .map((workEntry) => ({ workEntry, sortKey: `${workEntry.date} ${getFirstStartAt(workEntry.timeLines) ?? ''}` }))
+    .sort((first, second) => compareStrings(second.sortKey, first.sortKey))
+    .map(({ workEntry }) => workEntry);
+}
+
+// Each keystroke in a draft replaces the table's Map, but leaves the submitted entries and their order as they are.
+const sortUnlessUnchanged = memoize(sortNewestFirst, haveSameItems);
+
+/** Lists the submitted and accepted entries that a user created, newest first. */
+export function listSentWorkEntries(workEntries, userId) {
+  return sortUnlessUnchanged(
+    [...workEntries.values()].filter((workEntry) => workEntry.createdBy === userId && workEntry.status !== 'draft'),
+  );
+}
 
 /** Lists the orders that are open or in progress, by planned date. */
 export const listUnfinishedOrders = memoize((orders) =>

@@ -1,0 +1,38 @@
+import { usePlatform } from '@context/PlatformContext';
+import { useWorkspace } from '@context/WorkspaceContext';
+import { toCalendarDate } from '@domain/calendarDates';
+import { findContinuedDraft, listDrafts } from '@domain/workEntryRules';
+import { createTimerRepository } from '@repositories/timerRepository';
+
+import { useAction } from './useAction';
+import { useMembership } from './useMembership';
+import { useOpenScreen } from './useOpenScreen';
+import { useRepository } from './useRepository';
+import { useSwitchWorkQuestion } from './useSwitchWorkQuestion';
+
+/**
+ * Returns startWork({ orderId, fieldId? }), which starts the user and the task's machines and opens their entry.
+ * A screen that the entry replaces passes `navigation.replace` as navigate.
+ */
+export function useStartWork(navigate) {
+  const { haptics } = usePlatform();
+  const { replica } = useWorkspace().repositoryContext;
+  const { userId } = useMembership();
+  const timerRepository = useRepository(createTimerRepository);
+  const askToSwitchWork = useSwitchWorkQuestion();
+  const openScreen = useOpenScreen();
+  const runAction = useAction();
+
+  return (target) =>
+    runAction(async () => {
+      await replica.loadWorkEntries();
+      const drafts = listDrafts(replica.getRecords().workEntries, userId);
+      const continuedDraft = findContinuedDraft(drafts, target, toCalendarDate(new Date()));
+      const stoppedWorkEntryIds = await askToSwitchWork(continuedDraft?.id);
+      if (stoppedWorkEntryIds) {
+        const workEntryId = await timerRepository.startWork(target, stoppedWorkEntryIds);
+        haptics.playImpact();
+        (navigate ?? openScreen)('WorkEntry', { workEntryId });
+      }
+    });
+}
