@@ -66,6 +66,9 @@ module.exports = defineConfig([
     rules: {
       curly: 'error',
       'import/named': 'error',
+      // Both flag the documented imports of big.js and fast-check.
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
       'import/order': [
         'error',
         {

@@ -1,0 +1,19 @@
+import { TONES } from '@themes/colors';
+
+import { AppText } from './AppText';
+import { Tile } from './Tile';
+
+function getInitials(name) {
+  const words = name.trim().split(/\s+/, 2);
+  return words.map(([firstCharacter]) => firstCharacter).join('');
+}
+
+export function Avatar({ name, tone = 'neutral' }) {
+  return (
+    <Tile tone={tone} isRound>
+      <AppText variant="label" color={TONES[tone].foreground} allowFontScaling={false}>
+        {getInitials(name).toUpperCase()}
+      </AppText>
+    </Tile>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Modal, Portal } from 'react-native-paper';
+
+import { useStyles } from '@context/ThemeContext';
+
+import { createStyles } from './ModalCard.styles';
+
+const MAX_HEIGHT_RATIO = 0.8;
+
+/** A card in the middle of the space that the keyboard leaves. It is open while it is mounted. */
+export function ModalCard({ label, isFullHeight = false, onClose, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const maxHeight = (useWindowDimensions().height - keyboardHeight) * MAX_HEIGHT_RATIO;
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        overlayAccessibilityLabel={t('actions.close')}
+        style={[styles.wrapper, { paddingBottom: keyboardHeight }]}
+        contentContainerStyle={styles.card}
+        onDismiss={onClose}
+      >
+        <View role="dialog" aria-label={label} style={isFullHeight ? { height: maxHeight } : { maxHeight }}>
+          {children}
+        </View>
+      </Modal>
+    </Portal>
+  );
+}

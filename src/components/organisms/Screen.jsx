@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useStyles, useTheme } from '@context/ThemeContext';
+import { sizes, spacing } from '@themes/layout';
+
+import { createStyles } from './Screen.styles';
+import { ScreenFooter } from './ScreenFooter';
+import { ScreenHeader } from './ScreenHeader';
+import { useBackAction } from './useBackAction';
+import { AppRefreshControl } from '../atoms/AppRefreshControl';
+
+/**
+ * The frame of a screen: header, body and a fixed footer. The body scrolls and keeps a focused input above the
+ * keyboard; a screen whose body is a list or a map sets isScrollable to false.
+ */
+export function Screen({
+  title,
+  subtitle,
+  headerTrailing,
+  headerExtension,
+  footer,
+  maxWidth = sizes.contentWidth,
+  isScrollable = true,
+  onBack,
+  onRefresh,
+  children,
+}) {
+  const { isWideLayout } = useTheme();
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const goBack = useBackAction();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View style={[styles.screen, isWideLayout && styles.wideScreen]}>
+      <ScreenHeader
+        title={title}
+        subtitle={subtitle}
+        trailing={headerTrailing}
+        maxWidth={maxWidth}
+        onBack={onBack ?? goBack}
+      >
+        {headerExtension}
+      </ScreenHeader>
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + spacing.xxxl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.scrollContent,
+            { maxWidth, paddingBottom: spacing.xxl + (footer ? 0 : insets.bottom) },
+          ]}
+          refreshControl={onRefresh && <AppRefreshControl onRefresh={onRefresh} />}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={[styles.fixedContent, { maxWidth }]}>{children}</View>
+      )}
+      {footer && (
+        <ScreenFooter maxWidth={maxWidth} onHeightChange={setFooterHeight}>
+          {footer}
+        </ScreenFooter>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+
+import { radius, spacing } from '@themes/layout';
+
+export const createStyles = (colors) =>
+  StyleSheet.create({
+    background: {
+      backgroundColor: colors.surface,
+      borderRadius: 0,
+      borderTopLeftRadius: radius.sheet,
+      borderTopRightRadius: radius.sheet,
+    },
+    handle: { width: 40, backgroundColor: colors.outline, opacity: 0.4 },
+    content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+    wideContent: { paddingTop: spacing.md },
+  });

@@ -1,0 +1,16 @@
+import { sizes } from '@themes/layout';
+
+import { AppText } from '../atoms/AppText';
+import { Button } from '../atoms/Button';
+import { Row } from '../atoms/Row';
+
+export function SheetHeader({ title, action }) {
+  return (
+    <Row justify="space-between" style={{ minHeight: sizes.touchTarget }}>
+      <AppText role="heading" variant="title" numberOfLines={2}>
+        {title}
+      </AppText>
+      {action && <Button variant="text" size="medium" {...action} />}
+    </Row>
+  );
+}

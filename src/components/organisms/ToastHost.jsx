@@ -1,0 +1,62 @@
+import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { useTheme } from '@context/ThemeContext';
+
+import { styles } from './ToastHost.styles';
+import { AppText } from '../atoms/AppText';
+import { Icon } from '../atoms/Icon';
+import { Row } from '../atoms/Row';
+import { Touchable } from '../atoms/Touchable';
+
+/** Clears the tab bar and a screen's footer. */
+const BOTTOM_OFFSET = 156;
+
+const TOAST_TYPES = {
+  success: { icon: faCircleCheck, foreground: 'inverseOnSurface', background: 'inverseSurface' },
+  error: { icon: faCircleExclamation, foreground: 'errorContainer', background: 'error' },
+};
+
+function ToastCard({ type, message, action, onHide }) {
+  const { colors } = useTheme();
+  const { icon, foreground, background } = TOAST_TYPES[type];
+
+  function handleAction() {
+    onHide();
+    action.onPress();
+  }
+
+  return (
+    <Row gap="md" style={[styles.toast, { backgroundColor: colors[background] }]}>
+      <Icon icon={icon} color={foreground} />
+      <AppText role="alert" variant="label" color={foreground} style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Touchable style={styles.action} onPress={handleAction}>
+          <AppText variant="label" color="inversePrimary">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+function renderToast({ type, text1, props, isVisible, hide }) {
+  return isVisible && <ToastCard type={type} message={text1} action={props.action} onHide={hide} />;
+}
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Toast
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      config={{ success: renderToast, error: renderToast }}
+    />
+  );
+}
