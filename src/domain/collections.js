@@ -35,3 +35,8 @@ export function sortByName(records, locale) {
 export function compareStrings(first, second) {
   return Number(first > second) - Number(first < second);
 }
+
+/** Returns items without item if it is present, and with item appended otherwise. */
+export function toggleItem(items, item) {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}

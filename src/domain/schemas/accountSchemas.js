@@ -1,0 +1,8 @@
+import { object, string } from 'yup';
+
+import { emailSchema } from './attributeSchemas';
+
+export const signInSchema = object({
+  email: emailSchema,
+  password: string().required('validation:required'),
+});

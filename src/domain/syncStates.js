@@ -1,0 +1,42 @@
+import memoize from 'memoize-one';
+
+import { groupBy } from './collections';
+
+const STATUSES_BY_URGENCY = ['conflict', 'failed', 'pending'];
+
+/** Returns a Map from record id to that record's sync items, in queue order. */
+export const getSyncItemsByRecordId = memoize((syncItems) => groupBy(syncItems, (syncItem) => syncItem.recordId));
+
+/** Returns the most urgent status among the sync items of a record, or null if it has none. */
+export function getRecordSyncState(syncItems, recordId) {
+  const recordItems = getSyncItemsByRecordId(syncItems).get(recordId) ?? [];
+  return STATUSES_BY_URGENCY.find((status) => recordItems.some((syncItem) => syncItem.status === status)) ?? null;
+}
+
+/** Returns `{ pending, failed, conflict }`. A record with several sync items counts once. */
+export const countRecordsBySyncState = memoize((syncItems) => {
+  const counts = { pending: 0, failed: 0, conflict: 0 };
+  for (const recordId of getSyncItemsByRecordId(syncItems).keys()) {
+    counts[getRecordSyncState(syncItems, recordId)] += 1;
+  }
+  return counts;
+});
+
+export function countUnsentRecords(syncItems) {
+  return getSyncItemsByRecordId(syncItems).size;
+}
+
+/** Reduces the sync status to the one state that matters most, with the number of records in that state. */
+export function getSyncSummary({ syncItems, lastSyncAt, lastErrorCode }) {
+  const { pending, failed, conflict } = countRecordsBySyncState(syncItems);
+  if (failed + conflict > 0) {
+    return { state: 'attention', count: failed + conflict };
+  }
+  if (pending > 0) {
+    return { state: 'pending', count: pending };
+  }
+  if (lastErrorCode) {
+    return { state: lastErrorCode === 'network_error' ? 'offline' : 'unreachable', count: 0 };
+  }
+  return { state: lastSyncAt ? 'synced' : 'syncing', count: 0 };
+}

@@ -1,0 +1,43 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@components/molecules/EmptyState';
+import { useTheme } from '@context/ThemeContext';
+import { CrashBoundary } from '@screens/App/shared/CrashBoundary';
+
+import { SplitView } from './SplitView';
+import { tabRoutes } from './tabRoutes';
+
+const Stack = createNativeStackNavigator();
+
+function renderScreenLayout({ children }) {
+  return <CrashBoundary>{children}</CrashBoundary>;
+}
+
+export function TabStack({ rootRouteName, icon, isSplit }) {
+  const { t } = useTranslation();
+  const { isWideLayout } = useTheme();
+  const { [rootRouteName]: RootScreen, ...detailRoutes } = tabRoutes;
+  const hasListPane = isSplit && isWideLayout;
+
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenLayout}
+      layout={(layoutProps) => <SplitView ListScreen={hasListPane ? RootScreen : null} {...layoutProps} />}
+    >
+      <Stack.Screen name={rootRouteName}>
+        {(screenProps) =>
+          hasListPane ? (
+            <EmptyState icon={icon} title={t(`noSelection.${rootRouteName}`)} />
+          ) : (
+            <RootScreen {...screenProps} />
+          )
+        }
+      </Stack.Screen>
+      {Object.entries(detailRoutes).map(([name, component]) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,53 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@components/atoms/AppText';
+import { EmailInput } from '@components/molecules/EmailInput';
+import { Notice } from '@components/molecules/Notice';
+import { SecretInput } from '@components/molecules/SecretInput';
+import { signInSchema } from '@domain/schemas/accountSchemas';
+import { useForm } from '@hooks/useForm';
+import { useSession } from '@hooks/useSession';
+
+import { useCompleteLogin } from './useCompleteLogin';
+import { ConnectionNotice } from '../App/shared/ConnectionNotice';
+import { FormScreen } from '../App/shared/FormScreen';
+
+export function SignInScreen() {
+  const { t } = useTranslation('auth');
+  const { authApi, session } = useSession();
+  const completeLogin = useCompleteLogin();
+  const passwordInputRef = useRef(null);
+  const form = useForm({
+    initialValues: { email: session.email ?? '', password: '' },
+    schema: signInSchema,
+    onSubmit: async ({ email, password }) => completeLogin(await authApi.logIn({ email: email.trim(), password })),
+  });
+
+  return (
+    <FormScreen title={t('signIn.title')} form={form} submitLabel={t('signIn.title')} hasDiscardGuard={false}>
+      <ConnectionNotice />
+      {session.kind === 'expired' ? (
+        <Notice tone="warning" message={t('errors:session_expired')} />
+      ) : (
+        <AppText color="onSurfaceVariant">{t('signIn.intro')}</AppText>
+      )}
+      <EmailInput
+        label={t('signIn.email')}
+        autoComplete="username"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordInputRef.current.focus()}
+        {...form.getInputProps('email')}
+      />
+      <SecretInput
+        ref={passwordInputRef}
+        label={t('signIn.password')}
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={form.submitForm}
+        {...form.getInputProps('password')}
+      />
+    </FormScreen>
+  );
+}
