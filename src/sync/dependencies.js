@@ -1,7 +1,9 @@
 import memoize from 'memoize-one';
 
+import { getSyncItemsByRecordId } from '@domain/syncStates';
+
 import { listReferencedIds } from './references';
-import { getSyncItemsByRecordId, isCreate } from './syncItems';
+import { isCreate } from './syncItems';
 
 /** @typedef {import('./syncItems').SyncItem} SyncItem */
 

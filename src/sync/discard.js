@@ -1,6 +1,8 @@
+import { getSyncItemsByRecordId } from '@domain/syncStates';
+
 import { listChildItems } from './dependencies';
 import { replaceReferences } from './references';
-import { getSyncItemsByRecordId, isCreate, renewSyncItem } from './syncItems';
+import { isCreate, renewSyncItem } from './syncItems';
 
 /** Without its create a record does not exist, so the record's later items are discarded with it. */
 function listOwnItems(syncItems, syncItem) {

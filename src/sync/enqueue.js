@@ -1,12 +1,13 @@
 import { MAX_NAME_LENGTH } from '@domain/limits';
+import { hasReachedStatus } from '@domain/orderRules';
+import { getSyncItemsByRecordId } from '@domain/syncStates';
 
 import { pickValues } from './attributeValues';
 import { canCoalesce, coalesceItems } from './coalesce';
 import { getMergeUnits } from './merge';
-import { isOrderStep } from './orderSteps';
 import { createPatch, isEmptyPatch } from './patches';
 import { toPayload } from './recordAttributes';
-import { applySyncItems, createSyncItem, getSyncItemsByRecordId, isCreate, isUpload } from './syncItems';
+import { applySyncItems, createSyncItem, isCreate, isUpload } from './syncItems';
 
 /**
  * @typedef {object} Change
@@ -16,6 +17,14 @@ import { applySyncItems, createSyncItem, getSyncItemsByRecordId, isCreate, isUpl
  * @property {object} [payload]
  * @property {object} [baseRecord] The record that the form was opened with.
  */
+
+/** Returns whether payload is a step that only moves forward: anyone's start of an order, or any step of a worker. */
+function isOrderStep(order, payload, role) {
+  const isStatusOnly = Object.keys(payload).length === 1 && 'status' in payload;
+  return (
+    isStatusOnly && !hasReachedStatus(order, payload.status) && (payload.status === 'in_progress' || role === 'worker')
+  );
+}
 
 function getUpdateKind(table, record, payload, role) {
   if (table === 'workEntries' && payload.status === 'accepted') {

@@ -1,9 +1,10 @@
+import { getSyncItemsByRecordId } from '@domain/syncStates';
 import { TABLES } from '@domain/tables';
 
 import { createPatch, isEmptyPatch } from './patches';
 import { toPayload } from './recordAttributes';
 import { listReferencedIds } from './references';
-import { createSyncItem, getSyncItemsByRecordId, MEDIA_TABLE, renewSyncItem } from './syncItems';
+import { createSyncItem, MEDIA_TABLE, renewSyncItem } from './syncItems';
 
 /** Returns the author's part of an entry. A lost acceptance is for the office to repeat. */
 function getAuthoredValues(workEntry, serverEntry) {

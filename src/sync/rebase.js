@@ -1,6 +1,7 @@
+import { hasReachedStatus } from '@domain/orderRules';
+
 import { hasEqualValues } from './attributeValues';
 import { isConflicting } from './merge';
-import { hasReachedStatus } from './orderSteps';
 import { createPatch, isEmptyPatch, mergePatch } from './patches';
 import { isCreate, isLockedByAcceptance } from './syncItems';
 

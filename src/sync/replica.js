@@ -1,5 +1,6 @@
 import { AppError } from '@domain/AppError';
 import { TABLES } from '@domain/tables';
+import { createTaskQueue } from '@domain/taskQueue';
 import { openWorkspaceStorage } from '@services/storage/workspaceStorage';
 
 import { confirmChanges, enqueueChanges } from './enqueue';
@@ -30,22 +31,20 @@ export async function openReplica(options) {
   const workspaceStorage = await openWorkspaceStorage(storage);
   const { getSyncItems, getSyncState, getConfirmedRecords } = workspaceStorage;
   const { getRecords, refreshTable, refreshUpdatedRecords } = createVisibleRecords(workspaceStorage, identity);
+  const runExclusively = createTaskQueue();
   const writeListeners = new Set();
   const deferredUpdates = [];
-  let lastTask = Promise.resolve();
   let areWorkEntriesLoaded = false;
   let isClosed = false;
 
   await workspaceStorage.loadTables(EAGER_TABLES);
   EAGER_TABLES.forEach(refreshTable);
 
-  function runExclusively(task) {
+  async function runWhileOpen(task) {
     if (isClosed) {
-      return Promise.reject(new AppError('storage_write_failed', `replica of userId=${identity.userId} is closed`));
+      throw new AppError('storage_write_failed', `the replica of userId=${identity.userId} is closed`);
     }
-    const result = lastTask.then(task);
-    lastTask = Promise.allSettled([result]);
-    return result;
+    return runExclusively(task);
   }
 
   async function ensureWorkEntriesLoaded() {
@@ -80,7 +79,7 @@ export async function openReplica(options) {
     } else {
       TABLES.forEach(refreshTable);
     }
-    if (getRecords() !== previous.records) {
+    if (getRecords() !== previous.records || getSyncState().isDownloaded !== previous.syncState.isDownloaded) {
       onRecordsChanged?.(getRecords());
     }
     if (getSyncItems() !== previous.syncItems) {
@@ -93,7 +92,7 @@ export async function openReplica(options) {
    * a time. An update with `isPulledPage` is shown only with the next one that has `isPullComplete`.
    */
   function runTransaction(buildUpdate) {
-    return runExclusively(async () => {
+    return runWhileOpen(async () => {
       await ensureWorkEntriesLoaded();
       const context = createContext();
       const update = buildUpdate(context);
@@ -116,7 +115,7 @@ export async function openReplica(options) {
     getConfirmedRecord,
     getIsDownloaded: () => getSyncState().isDownloaded,
     getAreWorkEntriesLoaded: () => areWorkEntriesLoaded,
-    loadWorkEntries: () => runExclusively(ensureWorkEntriesLoaded),
+    loadWorkEntries: () => runWhileOpen(ensureWorkEntriesLoaded),
     runTransaction,
     runUserTransaction,
 
@@ -138,7 +137,7 @@ export async function openReplica(options) {
     /** Refuses further transactions, and resolves once the accepted ones are stored. */
     async close() {
       isClosed = true;
-      await lastTask;
+      await runExclusively(() => {});
     },
   };
 }

@@ -1,7 +1,3 @@
-import memoize from 'memoize-one';
-
-import { groupBy } from '@domain/collections';
-
 import { applyPatch } from './patches';
 import { buildCreatedRecord } from './recordAttributes';
 
@@ -69,9 +65,6 @@ export function isUpload({ table }) {
 export function isLockedByAcceptance(syncItem, record) {
   return syncItem.table === 'workEntries' && record?.status === 'accepted' && syncItem.kind !== 'reopen';
 }
-
-/** Returns a Map from record id to that record's items, in queue order. */
-export const getSyncItemsByRecordId = memoize((syncItems) => groupBy(syncItems, ({ recordId }) => recordId));
 
 function applySyncItem(record, syncItem, identity) {
   if (isCreate(syncItem)) {

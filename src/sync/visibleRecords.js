@@ -1,7 +1,8 @@
+import { getSyncItemsByRecordId } from '@domain/syncStates';
 import { TABLES } from '@domain/tables';
 
 import { hasEqualValues } from './attributeValues';
-import { applySyncItems, getSyncItemsByRecordId } from './syncItems';
+import { applySyncItems } from './syncItems';
 
 function isSameRecord(first, second) {
   return first === second || (first?.version === second?.version && hasEqualValues(first, second));
