@@ -1,0 +1,87 @@
+"""Inserts a company's records as given, without the push rules, so that a test can start from any state."""
+
+from uuid import uuid4
+
+from pydantic.alias_generators import to_camel
+from pydantic_core import to_json
+from sqlalchemy import text
+
+from windrow.auth.service import create_user, find_user, issue_tokens, refresh_access_token
+from windrow.models import ChangeCounter, QuantityLine, TimeLine
+from windrow.sync.tables import SYNCED_TABLES
+
+INSERT_BATCH_SIZE = 5_000
+LINE_MODELS = {"timeLines": TimeLine, "quantityLines": QuantityLine}
+
+
+def insert_rows(session, model, records):
+    """Insert camelCase records. PostgreSQL converts their JSON values to the column types."""
+    table = model.__table__
+    attribute_names = {column.name: to_camel(column.name) for column in table.columns if not column.server_default}
+    column_list = ", ".join(attribute_names)
+    statement = text(
+        f"INSERT INTO {table.name} ({column_list}) "
+        f"SELECT {column_list} FROM json_populate_recordset(NULL::{table.name}, CAST(:rows AS json))"
+    )
+    for start_index in range(0, len(records), INSERT_BATCH_SIZE):
+        rows = [
+            {column_name: record[attribute_name] for column_name, attribute_name in attribute_names.items()}
+            for record in records[start_index : start_index + INSERT_BATCH_SIZE]
+        ]
+        session.execute(statement, {"rows": to_json(rows).decode()})
+
+
+def insert_records(session, company_id, records_by_table):
+    change_number = 0
+    for table_name, table in SYNCED_TABLES.items():
+        records = [
+            {**record, "companyId": company_id, "changeNumber": number}
+            for number, record in enumerate(records_by_table.get(table_name, []), start=change_number + 1)
+        ]
+        insert_rows(session, table.model, records)
+        change_number += len(records)
+    for attribute_name, model in LINE_MODELS.items():
+        lines = [
+            {**line, "companyId": company_id, "workEntryId": work_entry["id"], "lineIndex": line_index}
+            for work_entry in records_by_table["workEntries"]
+            for line_index, line in enumerate(work_entry[attribute_name])
+        ]
+        insert_rows(session, model, lines)
+    session.add(ChangeCounter(company_id=company_id, change_number=change_number))
+
+
+def build_signed_in_account(session, settings, account, user, company_id):
+    login = issue_tokens(session, settings, user)
+    membership = next(membership for membership in login.memberships if membership.company_id == company_id)
+    return {
+        **account,
+        "userId": user.id,
+        "membershipId": membership.id,
+        "companyId": company_id,
+        "role": membership.role,
+        "token": refresh_access_token(session, settings, login.refresh_token, company_id),
+        "refreshToken": login.refresh_token,
+    }
+
+
+def seed_company(session, settings, records, accounts):
+    """Store records under a new company id, with one of accounts per membership. An existing email keeps its user."""
+    company_id = uuid4()
+    users = [
+        find_user(session, account["email"]) or create_user(session, account["email"], account["password"])
+        for account in accounts
+    ]
+    user_ids = {membership["userId"]: user.id for membership, user in zip(records["memberships"], users, strict=True)}
+    remapped_records = {
+        "companies": [{**records["companies"][0], "id": company_id}],
+        "memberships": [{**record, "userId": user_ids[record["userId"]]} for record in records["memberships"]],
+        "workEntries": [
+            {**record, "createdBy": user_ids[record["createdBy"]]} for record in records.get("workEntries", [])
+        ],
+    }
+    insert_records(session, company_id, {**records, **remapped_records})
+    signed_in_accounts = [
+        build_signed_in_account(session, settings, account, user, company_id)
+        for account, user in zip(accounts, users, strict=True)
+    ]
+    return {"companyId": company_id, "accounts": signed_in_accounts}
