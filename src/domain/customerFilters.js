@@ -59,7 +59,7 @@ export function filterCustomers(records, filters, { locale, position }) {
 }
 
 /** Returns how many customers the radius excludes only because they have no yard pin and no field. */
-export function countCustomersWithoutPosition(records, filters, context) {
+function countCustomersWithoutPosition(records, filters, context) {
   if (filters.radiusKm === null || !context.position) {
     return 0;
   }
@@ -67,7 +67,17 @@ export function countCustomersWithoutPosition(records, filters, context) {
   return customers.filter((customer) => !hasPosition(customer, records.fields)).length;
 }
 
-/** Returns how many criteria other than the query are set. */
-export function countActiveFilters({ taskTemplateIds, town, radiusKm, isArchived }) {
-  return taskTemplateIds.length + [town !== null, radiusKm !== null, isArchived].filter(Boolean).length;
+/** Returns the matching customers, with the counts that the list shows about the others. */
+export function buildCustomerList(records, filters, context) {
+  return {
+    customers: filterCustomers(records, filters, context),
+    totalCount: filterCustomers(records, { ...EMPTY_FILTERS, isArchived: filters.isArchived }, context).length,
+    archivedMatchCount: filterCustomers(records, { ...filters, isArchived: true }, context).length,
+    withoutPositionCount: countCustomersWithoutPosition(records, filters, context),
+  };
+}
+
+/** Returns whether a criterion other than the query is set. */
+export function hasActiveFilters({ taskTemplateIds, town, radiusKm, isArchived }) {
+  return taskTemplateIds.length > 0 || town !== null || radiusKm !== null || isArchived;
 }

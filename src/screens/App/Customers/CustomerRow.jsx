@@ -1,0 +1,49 @@
+import { faLocationArrow } from '@fortawesome/free-solid-svg-icons/faLocationArrow';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@components/atoms/AppText';
+import { Avatar } from '@components/atoms/Avatar';
+import { Icon } from '@components/atoms/Icon';
+import { Row } from '@components/atoms/Row';
+import { ListRow } from '@components/molecules/ListRow';
+import { useFormatters } from '@context/FormattersContext';
+import { calculateCustomerDistance } from '@domain/customerDistances';
+import { getCustomerStatusById } from '@domain/customerStatus';
+import { getFieldsByCustomerId } from '@domain/recordIndexes';
+
+import { TaskTemplatePills } from './TaskTemplatePills';
+
+const STATUS_TONES = { archived: 'neutral', in_progress: 'warning', open: 'info', done: 'primary', idle: 'neutral' };
+
+export function CustomerRow({ customer, records, position, highlightedTemplateIds, ...rowProps }) {
+  const { t } = useTranslation('customers');
+  const { formatDistance } = useFormatters();
+  const customerStatus = getCustomerStatusById(records.customers, records.orders).get(customer.id);
+  const fieldCount = getFieldsByCustomerId(records.fields).get(customer.id)?.length ?? 0;
+  const distanceMeters = position && calculateCustomerDistance(position, customer, records.fields);
+  const isHere = distanceMeters === 0;
+  const distanceColor = isHere ? 'info' : 'onSurfaceVariant';
+
+  return (
+    <ListRow
+      title={customer.name}
+      leading={<Avatar name={customer.name} tone={STATUS_TONES[customerStatus]} />}
+      {...rowProps}
+    >
+      <Row justify="space-between">
+        <AppText variant="secondary" numberOfLines={1}>
+          {`${customer.town} · ${t('list.fieldCount', { count: fieldCount })}`}
+        </AppText>
+        {distanceMeters !== null && (
+          <Row gap="xs">
+            <Icon icon={faLocationArrow} color={distanceColor} size={12} />
+            <AppText variant="label" color={distanceColor}>
+              {isHere ? t('list.here') : formatDistance(distanceMeters)}
+            </AppText>
+          </Row>
+        )}
+      </Row>
+      <TaskTemplatePills records={records} customerId={customer.id} highlightedIds={highlightedTemplateIds} />
+    </ListRow>
+  );
+}
