@@ -85,6 +85,13 @@ function hasHoleOutside([exterior, ...holes]) {
   return holes.flat().some((vertex) => !booleanPointInPolygon(vertex, { type: 'Polygon', coordinates: [exterior] }));
 }
 
+export function findAreaError(areaHa) {
+  if (areaHa < MIN_AREA_HA) {
+    return 'tooSmall';
+  }
+  return areaHa >= Number(DECIMAL_LIMITS.area.upperBound) ? 'tooLarge' : null;
+}
+
 /**
  * Returns why boundary cannot be stored, or null if it is valid.
  *
@@ -104,11 +111,13 @@ export function findBoundaryError(boundary) {
   if (hasCrossingEdges(rings)) {
     return 'selfIntersection';
   }
-  const areaHa = calculateAreaHa(boundary);
-  if (areaHa < MIN_AREA_HA) {
-    return 'tooSmall';
-  }
-  return areaHa >= Number(DECIMAL_LIMITS.area.upperBound) ? 'tooLarge' : null;
+  return findAreaError(calculateAreaHa(boundary));
+}
+
+/** Returns `{ boundaryError, areaHa }`. An invalid boundary has no meaningful area, so its areaHa is null. */
+export function measureBoundary(boundary) {
+  const boundaryError = findBoundaryError(boundary);
+  return { boundaryError, areaHa: boundaryError ? null : calculateAreaHa(boundary) };
 }
 
 /**

@@ -6,7 +6,7 @@ import { findFieldAtPosition } from './geometry';
 
 // Spatial queries over the fields table. Each takes its Map, which is replaced whenever a field changes.
 
-const INITIAL_SEARCH_RADIUS_METERS = 250;
+const ROUNDING_MARGIN_METERS = 1;
 
 const spatialIndexByTable = new WeakMap();
 
@@ -65,15 +65,17 @@ export function findFieldsWithinRadius(fieldsById, origin, radiusMeters) {
   );
 }
 
-/** Returns up to maxCount `{ field, distanceMeters }` within a finite radiusMeters of origin, nearest first. */
-export function findNearestFields(fieldsById, origin, { radiusMeters, maxCount }) {
-  let searchRadius = Math.min(INITIAL_SEARCH_RADIUS_METERS, radiusMeters);
-  let fields = findFieldsWithinRadius(fieldsById, origin, searchRadius);
-  while (fields.length < maxCount && searchRadius < radiusMeters) {
-    searchRadius = Math.min(searchRadius * 2, radiusMeters);
-    fields = findFieldsWithinRadius(fieldsById, origin, searchRadius);
+/** Returns up to maxCount `{ field, distanceMeters }` within radiusMeters of origin, nearest first. */
+export function findNearestFields(fieldsById, origin, { radiusMeters = Infinity, maxCount }) {
+  if (fieldsById.size === 0) {
+    return [];
   }
-  return fields
+  // The tree ranks bounding boxes in degrees, so its neighbours only give a radius that holds at least maxCount fields.
+  const { fields, tree } = getSpatialIndex(fieldsById);
+  const neighborRadius = tree
+    .neighbors(origin.lng, origin.lat, maxCount)
+    .reduce((maxDistance, index) => Math.max(maxDistance, calculateFieldDistance(origin, fields[index])), 0);
+  return findFieldsWithinRadius(fieldsById, origin, Math.min(neighborRadius + ROUNDING_MARGIN_METERS, radiusMeters))
     .map((field) => ({ field, distanceMeters: calculateFieldDistance(origin, field) }))
     .sort((first, second) => first.distanceMeters - second.distanceMeters)
     .slice(0, maxCount);

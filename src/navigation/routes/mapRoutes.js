@@ -1,1 +1,4 @@
-export const mapRoutes = {};
+import { FieldEditScreen } from '@screens/App/Fields/FieldEditScreen';
+import { MapScreen } from '@screens/App/Map/MapScreen';
+
+export const mapRoutes = { Map: MapScreen, FieldEdit: FieldEditScreen };

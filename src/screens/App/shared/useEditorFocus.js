@@ -22,6 +22,7 @@ export function useEditorFocus(initialBounds, position) {
   return {
     focusBounds: focus.bounds,
     focusPosition: () => setFocus({ ...focus, isAwaitingPosition: true }),
+    showBounds: (bounds) => setFocus({ bounds, isAwaitingPosition: false }),
     keepFocus: () => setFocus({ ...focus, isAwaitingPosition: false }),
   };
 }

@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+
+import { radius, shadows, sizes, spacing } from '@themes/layout';
+import { typography } from '@themes/typography';
+
+export const createStyles = (colors) =>
+  StyleSheet.create({
+    footer: { alignSelf: 'center', width: '100%', maxWidth: sizes.formWidth, gap: spacing.sm },
+    // Two lines are reserved, so that a change of hint does not resize the map between two taps.
+    hint: { minHeight: 2 * typography.secondary.lineHeight },
+    tool: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.xs,
+      minHeight: sizes.mainButton,
+      backgroundColor: colors.surfaceVariant,
+      borderRadius: radius.control,
+    },
+    readout: {
+      position: 'absolute',
+      top: spacing.md,
+      left: spacing.lg,
+      paddingHorizontal: 14,
+      paddingVertical: spacing.sm,
+      backgroundColor: colors.surface,
+      borderRadius: radius.card,
+      boxShadow: shadows.floating,
+      pointerEvents: 'none',
+    },
+    locateButton: { position: 'absolute', right: spacing.lg, bottom: spacing.md },
+  });

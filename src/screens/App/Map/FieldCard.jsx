@@ -1,0 +1,96 @@
+import { faLocationArrow } from '@fortawesome/free-solid-svg-icons/faLocationArrow';
+import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@components/atoms/AppText';
+import { Button } from '@components/atoms/Button';
+import { Column } from '@components/atoms/Column';
+import { FieldThumbnail } from '@components/atoms/FieldThumbnail';
+import { Pill } from '@components/atoms/Pill';
+import { Row } from '@components/atoms/Row';
+import { useFormatters } from '@context/FormattersContext';
+import { calculateFieldDistance } from '@domain/distances';
+import { findUnfinishedOrders } from '@domain/fieldUsage';
+import { useIsOwner } from '@hooks/useMembership';
+import { useToday } from '@hooks/useNow';
+import { useOpenScreen } from '@hooks/useOpenScreen';
+import { useTable } from '@hooks/useRecords';
+
+import { FieldCustomerCard } from './FieldCustomerCard';
+import { NewRecordButton } from './NewRecordButton';
+
+/** Returns the work that is due on a field in a few words, or null. */
+function useOrderSummary(orders) {
+  const { t } = useTranslation('map');
+  const { formatDate } = useFormatters();
+  const taskTemplates = useTable('taskTemplates');
+  const today = useToday();
+  if (orders.length !== 1) {
+    return orders.length > 1 ? t('card.orderCount', { count: orders.length }) : null;
+  }
+
+  const [order] = orders;
+  const task = taskTemplates.get(order.taskTemplateId)?.name;
+  if (order.status === 'in_progress') {
+    return t('card.orderInProgress', { task });
+  }
+  if (!order.plannedDate) {
+    return t('card.orderOpen', { task });
+  }
+  return t(order.plannedDate === today ? 'card.orderToday' : 'card.orderPlanned', {
+    task,
+    date: formatDate(order.plannedDate),
+  });
+}
+
+export function FieldCard({ field, position, isCurrent, dismissButton }) {
+  const { t } = useTranslation('map');
+  const { formatArea, formatDistance } = useFormatters();
+  const isOwner = useIsOwner();
+  const openScreen = useOpenScreen();
+  const orders = findUnfinishedOrders(useTable('orders'), field);
+  const orderSummary = useOrderSummary(orders);
+
+  return (
+    <Column testID="field-card" gap="xs">
+      <Column gap="md">
+        <Row gap="md">
+          <FieldThumbnail boundary={field.boundary} />
+          <Column flex={1}>
+            <Row justify="space-between">
+              <AppText role="heading" variant="title" numberOfLines={2}>
+                {field.name}
+              </AppText>
+              {position && (
+                <Pill
+                  icon={faLocationArrow}
+                  label={isCurrent ? t('legend.current') : formatDistance(calculateFieldDistance(position, field))}
+                  tone={isCurrent ? 'info' : 'neutral'}
+                  style={{ flexShrink: 0 }}
+                />
+              )}
+            </Row>
+            <AppText variant="secondary" numberOfLines={2}>
+              {[formatArea(field.areaHa), orderSummary].filter(Boolean).join(' · ')}
+            </AppText>
+          </Column>
+        </Row>
+        <FieldCustomerCard customerId={field.customerId} />
+        <NewRecordButton field={field} orders={orders} />
+      </Column>
+      <Row isWrapping gap="none" justify="space-evenly">
+        {dismissButton}
+        {isOwner && (
+          <Button
+            label={t('actions.edit')}
+            aria-label={t('field.editTitle')}
+            icon={faPen}
+            variant="plain"
+            size="medium"
+            onPress={() => openScreen('FieldEdit', { fieldId: field.id })}
+          />
+        )}
+      </Row>
+    </Column>
+  );
+}

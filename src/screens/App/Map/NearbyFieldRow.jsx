@@ -1,0 +1,53 @@
+import { faLocationArrow } from '@fortawesome/free-solid-svg-icons/faLocationArrow';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@components/atoms/AppText';
+import { Column } from '@components/atoms/Column';
+import { FieldThumbnail } from '@components/atoms/FieldThumbnail';
+import { Icon } from '@components/atoms/Icon';
+import { Pill } from '@components/atoms/Pill';
+import { Row } from '@components/atoms/Row';
+import { ListRow } from '@components/molecules/ListRow';
+import { useFormatters } from '@context/FormattersContext';
+import { findUnfinishedOrders } from '@domain/fieldUsage';
+import { useRecord, useTable } from '@hooks/useRecords';
+
+import { APPEARANCE_TONES, useFieldAppearance } from './useFieldAppearance';
+
+/** distanceMeters is null while the position is unknown. */
+export function NearbyFieldRow({ field, distanceMeters, ...rowProps }) {
+  const { t } = useTranslation('map');
+  const { formatArea, formatDistance } = useFormatters();
+  const getFieldAppearance = useFieldAppearance();
+  const customer = useRecord('customers', field.customerId);
+  const [order] = findUnfinishedOrders(useTable('orders'), field);
+  const taskTemplate = useRecord('taskTemplates', order?.taskTemplateId);
+
+  return (
+    <ListRow
+      title={field.name}
+      subtitle={[customer?.name, formatArea(field.areaHa)].filter(Boolean).join(' · ')}
+      leading={<FieldThumbnail boundary={field.boundary} tone={APPEARANCE_TONES[getFieldAppearance(field)]} />}
+      trailing={
+        <Column gap="xs" align="flex-end">
+          {distanceMeters !== null && (
+            <Row gap="xs">
+              <Icon icon={faLocationArrow} size={12} />
+              <AppText variant="secondaryAmount">
+                {distanceMeters === 0 ? t('nearby.here') : formatDistance(distanceMeters)}
+              </AppText>
+            </Row>
+          )}
+          {taskTemplate && (
+            <Pill
+              label={taskTemplate.name}
+              tone={APPEARANCE_TONES[order.status]}
+              style={{ alignSelf: 'flex-end', maxWidth: 96 }}
+            />
+          )}
+        </Column>
+      }
+      {...rowProps}
+    />
+  );
+}
