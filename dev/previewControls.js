@@ -1,0 +1,37 @@
+import { getDeviceSettings, subscribeToDeviceSettings, updateDeviceSettings } from './platform/deviceSettings';
+
+// About 11 m of latitude, so that a field's outline can be walked with the arrow buttons.
+const STEP_DEGREES = 0.0001;
+
+const form = document.querySelector('form');
+const inputs = form.elements;
+
+function showSettings({ isAirplaneMode, locationPermission, lat, lng }) {
+  inputs.isAirplaneMode.checked = isAirplaneMode;
+  inputs.locationPermission.value = locationPermission;
+  inputs.lat.value = lat.toFixed(6);
+  inputs.lng.value = lng.toFixed(6);
+}
+
+function saveSettings() {
+  if (form.reportValidity()) {
+    updateDeviceSettings({
+      isAirplaneMode: inputs.isAirplaneMode.checked,
+      locationPermission: inputs.locationPermission.value,
+      lat: inputs.lat.valueAsNumber,
+      lng: inputs.lng.valueAsNumber,
+    });
+  }
+}
+
+function movePosition({ axis, sign }) {
+  updateDeviceSettings({ [axis]: getDeviceSettings()[axis] + Number(sign) * STEP_DEGREES });
+  showSettings(getDeviceSettings());
+}
+
+showSettings(getDeviceSettings());
+subscribeToDeviceSettings(['locationPermission'], showSettings);
+form.addEventListener('change', saveSettings);
+for (const button of form.querySelectorAll('[data-axis]')) {
+  button.addEventListener('click', () => movePosition(button.dataset));
+}

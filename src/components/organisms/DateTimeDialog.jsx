@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { Dialog } from './Dialog';
+import { Button } from '../atoms/Button';
+import { Column } from '../atoms/Column';
+import { Row } from '../atoms/Row';
+
+/** The frame around a platform's date or time control, where the platform has no dialog of its own. */
+export function DateTimeDialog({ title, isValid = true, onConfirm, onDismiss, children }) {
+  const { t } = useTranslation();
+
+  return (
+    <Dialog title={title} onClose={onDismiss}>
+      <Column gap="xl">
+        {children}
+        <Row gap="sm">
+          <Button
+            label={t('actions.cancel')}
+            testID="date-time-cancel"
+            variant="neutral"
+            flex={1}
+            onPress={onDismiss}
+          />
+          <Button
+            label={t('actions.done')}
+            testID="date-time-confirm"
+            flex={1}
+            isDisabled={!isValid}
+            onPress={onConfirm}
+          />
+        </Row>
+      </Column>
+    </Dialog>
+  );
+}
