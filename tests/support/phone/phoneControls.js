@@ -41,12 +41,24 @@ export async function pressHardwareBack() {
   await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
+async function closeAndroidPicker(result) {
+  await waitFor(() => expect(phone.androidPickerDialog).not.toBeNull());
+  await act(async () => phone.androidPickerDialog.resolve(result));
+}
+
+export async function dismissDateTimePicker() {
+  if (Platform.OS === 'android') {
+    await closeAndroidPicker({ action: 'dismissedAction' });
+  } else {
+    await fireEventAsync.press(await screen.findByTestId('date-time-cancel'));
+  }
+}
+
 /** Selects value, a Date, in the open native date or time picker and confirms it. */
 export async function confirmDateTimePicker(value) {
   const nativeEvent = { timestamp: value.getTime(), utcOffset: -value.getTimezoneOffset() };
   if (Platform.OS === 'android') {
-    await waitFor(() => expect(phone.androidPickerDialog).not.toBeNull());
-    await act(async () => phone.androidPickerDialog.resolve({ action: 'dateSetAction', ...nativeEvent }));
+    await closeAndroidPicker({ action: 'dateSetAction', ...nativeEvent });
   } else {
     fireEvent(await screen.findByTestId('date-time-picker'), 'change', { nativeEvent });
     await fireEventAsync.press(screen.getByTestId('date-time-confirm'));

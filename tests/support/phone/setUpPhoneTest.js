@@ -12,6 +12,8 @@ configure({ asyncUtilTimeout: process.env.CI ? 60_000 : 15_000 });
 let consoleErrorSpy;
 
 beforeEach(async () => {
+  // The sync engine updates the stores on its own schedule, which React would report as a missing act().
+  global.IS_REACT_ACT_ENVIRONMENT = false;
   resetPhone();
   [...Paths.document.list(), ...Paths.cache.list()].forEach((entry) => entry.delete());
   await setWindowSize({ width: 390, height: 844 });
