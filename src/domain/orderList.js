@@ -33,6 +33,16 @@ export function selectUninvoicedOrders(records) {
   return [...records.orders.values()].filter((order) => order.status !== 'invoiced' && hasOrderParents(records, order));
 }
 
+/** Returns the orders that can take a work entry of sourceOrder: its customer's first, each group newest first. */
+export function selectMoveTargets(records, sourceOrder) {
+  const otherOrders = selectUninvoicedOrders(records).filter((order) => order.id !== sourceOrder.id);
+  const orders = sortByPlannedDate(otherOrders, { isDescending: true });
+  return [
+    ...orders.filter((order) => order.customerId === sourceOrder.customerId),
+    ...orders.filter((order) => order.customerId !== sourceOrder.customerId),
+  ];
+}
+
 export function countOrdersByStatus(orders) {
   const counts = { open: 0, in_progress: 0, done: 0, invoiced: 0 };
   for (const order of orders) {

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+
+import { LoadingState } from '@components/molecules/LoadingState';
+import { Notice } from '@components/molecules/Notice';
+import { Screen } from '@components/organisms/Screen';
+import { useFormatters } from '@context/FormattersContext';
+import { getNextStatus, hasOrderParents } from '@domain/orderRules';
+import { isOwner } from '@domain/permissions';
+import { useMembership } from '@hooks/useMembership';
+import { useAreWorkEntriesLoaded, useRecords } from '@hooks/useRecords';
+import { useSyncNow } from '@hooks/useSyncStatus';
+
+import { OrderAttributesSection } from './OrderAttributesSection';
+import { OrderEntriesSection } from './OrderEntriesSection';
+import { OrderFieldsSection } from './OrderFieldsSection';
+import { OrderOwnerActions } from './OrderOwnerActions';
+import { OrderStepButton } from './OrderStepButton';
+import { OrderTotalsPanel } from './OrderTotalsPanel';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { OrderStatusPill } from '../shared/OrderStatusPill';
+
+export function OrderDetailScreen({ route }) {
+  const { t } = useTranslation('orders');
+  const { formatDate } = useFormatters();
+  const records = useRecords();
+  const membership = useMembership();
+  const areWorkEntriesLoaded = useAreWorkEntriesLoaded();
+  const syncNow = useSyncNow();
+  const order = records.orders.get(route.params.orderId);
+  if (!order || !hasOrderParents(records, order)) {
+    return <MissingRecordScreen title={t('detail.title')} />;
+  }
+
+  const customer = records.customers.get(order.customerId);
+  const nextStatus = getNextStatus(order, membership);
+  return (
+    <Screen
+      title={records.taskTemplates.get(order.taskTemplateId).name}
+      subtitle={
+        order.plannedDate
+          ? t('detail.subtitle', { customer: customer.name, date: formatDate(order.plannedDate) })
+          : customer.name
+      }
+      headerTrailing={<OrderStatusPill status={order.status} size="medium" />}
+      footer={areWorkEntriesLoaded && nextStatus && <OrderStepButton order={order} nextStatus={nextStatus} />}
+      onRefresh={syncNow}
+    >
+      {Boolean(order.notes) && <Notice title={t('notes')} message={order.notes} />}
+      {areWorkEntriesLoaded ? (
+        <>
+          <OrderTotalsPanel order={order} />
+          <OrderFieldsSection order={order} />
+          <OrderEntriesSection order={order} />
+          <OrderAttributesSection order={order} customer={customer} />
+          {isOwner(membership) && <OrderOwnerActions order={order} />}
+        </>
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
+  );
+}

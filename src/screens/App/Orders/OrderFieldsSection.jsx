@@ -1,0 +1,46 @@
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { useTranslation } from 'react-i18next';
+
+import { FieldThumbnail } from '@components/atoms/FieldThumbnail';
+import { Pill } from '@components/atoms/Pill';
+import { EmptyRow } from '@components/molecules/EmptyRow';
+import { ListRow } from '@components/molecules/ListRow';
+import { Section } from '@components/molecules/Section';
+import { useFormatters } from '@context/FormattersContext';
+import { calculateOrderProgress } from '@domain/orderTotals';
+import { sumAreas } from '@domain/workedArea';
+import { useOpenScreen } from '@hooks/useOpenScreen';
+import { useRecords } from '@hooks/useRecords';
+
+export function OrderFieldsSection({ order }) {
+  const { t } = useTranslation('orders');
+  const { formatArea, formatNumber } = useFormatters();
+  const openScreen = useOpenScreen();
+  const { fields, workedFieldIds, workedAreaHa } = calculateOrderProgress(useRecords(), order);
+
+  if (fields.length === 0) {
+    return (
+      <Section title={t('fields')}>
+        <EmptyRow message={t('detail.noFields')} />
+      </Section>
+    );
+  }
+  const area = formatArea(sumAreas(fields));
+  const title = workedAreaHa.eq(0)
+    ? `${t('fields')} · ${area}`
+    : t('detail.fieldsProgress', { workedArea: formatNumber(workedAreaHa, 2, 2), area });
+  return (
+    <Section title={title}>
+      {fields.map((field) => (
+        <ListRow
+          key={field.id}
+          title={field.name}
+          subtitle={formatArea(field.areaHa)}
+          leading={<FieldThumbnail boundary={field.boundary} />}
+          trailing={workedFieldIds.has(field.id) && <Pill label={t('detail.worked')} icon={faCheck} tone="primary" />}
+          onPress={() => openScreen('Map', { fieldId: field.id })}
+        />
+      ))}
+    </Section>
+  );
+}

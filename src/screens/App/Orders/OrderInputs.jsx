@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppTextInput } from '@components/molecules/AppTextInput';
+import { DateInput } from '@components/molecules/DateInput';
+import { PickerInput } from '@components/organisms/PickerInput';
+import { useFormatters } from '@context/FormattersContext';
+import { findByIds } from '@domain/collections';
+import { hasFixedAttributes } from '@domain/orderRules';
+import { sumAreas } from '@domain/workedArea';
+import { useRecords } from '@hooks/useRecords';
+
+import { CustomerPicker } from '../shared/CustomerPicker';
+import { FieldPicker } from '../shared/FieldPicker';
+import { FieldsPreview } from '../shared/FieldsPreview';
+import { TaskTemplatePicker } from '../shared/TaskTemplatePicker';
+
+/** The inputs of the order form. `order` is undefined for a new one. */
+export function OrderInputs({ form, order }) {
+  const { t } = useTranslation('orders');
+  const { formatArea } = useFormatters();
+  const records = useRecords();
+  const { customerId, taskTemplateId, fieldIds } = form.values;
+  const fields = findByIds(records.fields, fieldIds);
+  const fixedProps = order && hasFixedAttributes(records, order) ? { isReadOnly: true, hint: t('form.fixedHint') } : {};
+
+  function changeCustomer(nextCustomerId) {
+    if (nextCustomerId !== customerId) {
+      form.setValues({ ...form.values, customerId: nextCustomerId, fieldIds: [] });
+    }
+  }
+
+  return (
+    <>
+      <PickerInput
+        {...form.getInputProps('customerId')}
+        {...fixedProps}
+        Picker={CustomerPicker}
+        label={t('customer')}
+        text={records.customers.get(customerId)?.name}
+        onChange={changeCustomer}
+      />
+      <PickerInput
+        {...form.getInputProps('taskTemplateId')}
+        {...fixedProps}
+        Picker={TaskTemplatePicker}
+        label={t('task')}
+        text={records.taskTemplates.get(taskTemplateId)?.name}
+      />
+      <PickerInput
+        {...form.getInputProps('fieldIds')}
+        Picker={FieldPicker}
+        customerId={customerId}
+        label={t('fields')}
+        text={fields.map((field) => field.name).join(', ')}
+        placeholder={t(customerId ? 'optional' : 'form.customerFirst')}
+        hint={fields.length > 0 && t('form.fieldsHint', { count: fields.length, area: formatArea(sumAreas(fields)) })}
+        isReadOnly={!customerId}
+      />
+      <FieldsPreview fieldIds={fieldIds} />
+      <DateInput
+        {...form.getInputProps('plannedDate')}
+        isClearable
+        label={t('plannedDate')}
+        placeholder={t('detail.noDate')}
+      />
+      <AppTextInput {...form.getInputProps('notes')} multiline label={t('notes')} placeholder={t('optional')} />
+    </>
+  );
+}
