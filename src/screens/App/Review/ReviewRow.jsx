@@ -1,0 +1,53 @@
+import { faClipboardList } from '@fortawesome/free-solid-svg-icons/faClipboardList';
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@components/atoms/AppText';
+import { FieldThumbnail } from '@components/atoms/FieldThumbnail';
+import { Pill } from '@components/atoms/Pill';
+import { Row } from '@components/atoms/Row';
+import { AmountRow } from '@components/molecules/AmountRow';
+import { useFormatters } from '@context/FormattersContext';
+import { calculateTotals } from '@domain/pricing';
+import { getWarningsByWorkEntryId } from '@domain/reviewInbox';
+import { useNow } from '@hooks/useNow';
+import { spacing } from '@themes/layout';
+
+import { useAuthorName } from '../shared/useAuthorName';
+
+export function ReviewRow({ records, workEntry, isSelected, onPress }) {
+  const { t } = useTranslation('review');
+  const { formatMoney, formatRelativeDate, formatTimeAgo } = useFormatters();
+  const now = useNow();
+  const getAuthorName = useAuthorName();
+  const order = records.orders.get(workEntry.orderId);
+  const [warning, ...otherWarnings] = getWarningsByWorkEntryId(records).get(workEntry.id) ?? [];
+  const timeText =
+    workEntry.status === 'submitted' ? formatTimeAgo(workEntry.updatedAt, now) : formatRelativeDate(workEntry.date);
+
+  return (
+    <AmountRow
+      title={records.customers.get(order.customerId).name}
+      amountText={formatMoney(calculateTotals(records, [workEntry]).revenue)}
+      leading={
+        <FieldThumbnail
+          boundary={records.fields.get(workEntry.fieldIds[0])?.boundary}
+          fallbackIcon={faClipboardList}
+          tone={isSelected ? 'surface' : 'primary'}
+        />
+      }
+      isSelected={isSelected}
+      onPress={onPress}
+    >
+      <AppText variant="secondary" numberOfLines={2}>
+        {[records.taskTemplates.get(order.taskTemplateId).name, getAuthorName(workEntry), timeText].join(' · ')}
+      </AppText>
+      {warning && (
+        <Row gap="xs" isWrapping style={{ marginTop: spacing.xs }}>
+          <Pill label={t(`warnings.${warning.type}.label`)} icon={faTriangleExclamation} tone="warning" />
+          {otherWarnings.length > 0 && <Pill label={`+${otherWarnings.length}`} tone="warning" />}
+        </Row>
+      )}
+    </AmountRow>
+  );
+}
