@@ -7,7 +7,7 @@ import { calculateInvoiceAmount, roundAmount } from '../orderTotals';
 import { calculatePriceLines, getPricingLookups } from '../pricing';
 
 /** Returns ready, or why more work may still be accepted on order: awaitingReview, hasDrafts or unfinished. */
-export function getBillingState(records, order) {
+function getBillingState(records, order) {
   if (getOrderWorkEntriesWithStatus(records, order.id, 'submitted').length > 0) {
     return 'awaitingReview';
   }

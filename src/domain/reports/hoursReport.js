@@ -35,5 +35,10 @@ export function buildHoursReport(records, period, locale, kind) {
     const resourceDays = daysByResourceId.get(resource.id);
     return { resource, days: resourceDays, minutes: sumItemMinutes(resourceDays) };
   });
-  return { rows, minutes: sumItemMinutes(rows), draftMinutes: sumItemMinutes(listDaysInPeriod(drafts, kind, period)) };
+  return {
+    kind,
+    rows,
+    minutes: sumItemMinutes(rows),
+    draftMinutes: sumItemMinutes(listDaysInPeriod(drafts, kind, period)),
+  };
 }

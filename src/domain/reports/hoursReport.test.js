@@ -36,7 +36,7 @@ test('reports machines for kind=machine', () => {
 test('reports the time of drafts separately', () => {
   const draft = buildSubmittedEntry({ status: 'draft', timeLines: [buildDriverLine('08:00', '09:00')] });
 
-  expect(buildReport([draft])).toEqual({ rows: [], minutes: 0, draftMinutes: 60 });
+  expect(buildReport([draft])).toEqual({ kind: 'staff', rows: [], minutes: 0, draftMinutes: 60 });
 });
 
 test.each([
