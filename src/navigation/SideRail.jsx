@@ -15,6 +15,7 @@ import { useCompany } from '@hooks/useRecords';
 import { SyncStatusPill } from '@screens/App/shared/SyncStatusPill';
 
 import { createStyles } from './SideRail.styles';
+import { TimerBarSlot } from './TimerBarSlot';
 import { useTabItems } from './useTabItems';
 
 export function SideRail({ state, navigation, insets }) {
@@ -60,6 +61,7 @@ export function SideRail({ state, navigation, insets }) {
           );
         })}
       </ScrollView>
+      <TimerBarSlot state={state} navigation={navigation} />
       <View style={styles.footer}>
         <AppText variant="caption" color="onBrandVariant" numberOfLines={2}>
           {company.name}

@@ -9,6 +9,7 @@ import { Touchable } from '@components/atoms/Touchable';
 import { useStyles } from '@context/ThemeContext';
 
 import { createStyles } from './TabBar.styles';
+import { TimerBarSlot } from './TimerBarSlot';
 import { useTabItems } from './useTabItems';
 
 export function TabBar({ state, navigation, insets }) {
@@ -18,6 +19,7 @@ export function TabBar({ state, navigation, insets }) {
 
   return (
     <View onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}>
+      <TimerBarSlot state={state} navigation={navigation} />
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {tabItems.map(({ label, icon, isSelected, badgeCount, onPress }) => {
           const color = isSelected ? 'primary' : 'onSurfaceVariant';

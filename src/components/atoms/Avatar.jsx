@@ -3,8 +3,10 @@ import { TONES } from '@themes/colors';
 import { AppText } from './AppText';
 import { Tile } from './Tile';
 
+const WORD_SEPARATOR = /[\s&+/(),"„“-]+/;
+
 function getInitials(name) {
-  const words = name.trim().split(/\s+/, 2);
+  const words = name.split(WORD_SEPARATOR).filter(Boolean).slice(0, 2);
   return words.map(([firstCharacter]) => firstCharacter).join('');
 }
 

@@ -1,5 +1,5 @@
-import BottomSheet, { BottomSheetBackdrop } from '@gorhom/bottom-sheet';
-import { useEffect } from 'react';
+import BottomSheet, { BottomSheetBackdrop, BottomSheetFooter } from '@gorhom/bottom-sheet';
+import { createContext, use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -28,42 +28,59 @@ function Backdrop(backdropProps) {
   );
 }
 
-function ModalBottomSheet({ label, isFullHeight, onClose, children }) {
+// The library takes the footer as a component type. A context keeps that type stable while its content changes.
+const FooterContext = createContext(null);
+
+function Footer(footerProps) {
+  return <BottomSheetFooter {...footerProps}>{use(FooterContext)}</BottomSheetFooter>;
+}
+
+function ModalBottomSheet({ label, isFullHeight, footer, onClose, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   useHardwareBack(onClose);
 
   return (
     <View role="dialog" aria-modal aria-label={label} style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
-      <BottomSheet
-        accessible={false}
-        enablePanDownToClose
-        enableContentPanningGesture={isFullHeight}
-        enableDynamicSizing={!isFullHeight}
-        snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-        topInset={insets.top + spacing.sm}
-        backdropComponent={Backdrop}
-        backgroundStyle={styles.background}
-        handleIndicatorStyle={styles.handle}
-        onClose={onClose}
-      >
-        {children}
-      </BottomSheet>
+      <FooterContext value={footer}>
+        <BottomSheet
+          accessible={false}
+          enablePanDownToClose
+          enableContentPanningGesture={isFullHeight}
+          enableDynamicSizing={!isFullHeight}
+          snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+          topInset={insets.top + spacing.sm}
+          backdropComponent={Backdrop}
+          footerComponent={footer ? Footer : undefined}
+          backgroundStyle={styles.background}
+          handleIndicatorStyle={styles.handle}
+          onClose={onClose}
+        >
+          {children}
+        </BottomSheet>
+      </FooterContext>
     </View>
   );
 }
 
 /** A modal bottom sheet, or a centred card in the wide layout. It is open while it is mounted. */
-export function SheetFrame({ isFullHeight = false, ...frameProps }) {
+export function SheetFrame({ isFullHeight = false, footer, children, ...frameProps }) {
   const { isWideLayout } = useTheme();
   useEffect(() => Keyboard.dismiss(), []);
 
   if (isWideLayout) {
-    return <ModalCard isFullHeight={isFullHeight} {...frameProps} />;
+    return (
+      <ModalCard isFullHeight={isFullHeight} {...frameProps}>
+        {children}
+        {footer}
+      </ModalCard>
+    );
   }
   return (
     <Portal>
-      <ModalBottomSheet isFullHeight={isFullHeight} {...frameProps} />
+      <ModalBottomSheet isFullHeight={isFullHeight} footer={footer} {...frameProps}>
+        {children}
+      </ModalBottomSheet>
     </Portal>
   );
 }

@@ -16,9 +16,9 @@ export function ConfirmationProvider({ children }) {
     return new Promise((resolve) => setQuestion({ ...texts, resolve }));
   }, []);
 
-  function answerQuestion(isConfirmed) {
+  function answerQuestion(answer) {
     setQuestion(null);
-    question.resolve(isConfirmed);
+    question.resolve(answer);
   }
 
   return (
@@ -32,6 +32,9 @@ export function ConfirmationProvider({ children }) {
             testID="confirm-button"
             onPress={() => answerQuestion(true)}
           />
+          {question.alternativeLabel && (
+            <Button label={question.alternativeLabel} variant="tonal" onPress={() => answerQuestion('alternative')} />
+          )}
           <Button
             label={question.cancelLabel ?? t('actions.cancel')}
             variant="neutral"

@@ -2,6 +2,7 @@ import { MachineListScreen, ProductListScreen, StaffListScreen } from '@screens/
 import { ProductEditScreen } from '@screens/App/MasterData/ProductEditScreen';
 import { MachineEditScreen, StaffEditScreen } from '@screens/App/MasterData/ResourceEditScreens';
 import { AboutScreen } from '@screens/App/More/AboutScreen';
+import { CompanySettingsScreen } from '@screens/App/More/CompanySettingsScreen';
 import { CompanySwitchScreen } from '@screens/App/More/CompanySwitchScreen';
 import { DetailLevelScreen } from '@screens/App/More/DetailLevelScreen';
 import { MoreScreen } from '@screens/App/More/MoreScreen';
@@ -21,6 +22,7 @@ export const moreRoutes = {
   StaffEdit: StaffEditScreen,
   ProductList: ProductListScreen,
   ProductEdit: ProductEditScreen,
+  CompanySettings: CompanySettingsScreen,
   DetailLevel: DetailLevelScreen,
   Preferences: PreferencesScreen,
   CompanySwitch: CompanySwitchScreen,
