@@ -4,7 +4,8 @@ import { set } from 'date-fns/set';
 import { startOfMinute } from 'date-fns/startOfMinute';
 
 import { parseCalendarDate } from './calendarDates';
-import { isOpen } from './timeLines';
+import { listDefaultResources } from './prefilledLines';
+import { findResource, isOpen } from './timeLines';
 
 // `times` is the `{ startAt, endAt, pauseMinutes }` of a time line. Days are added on the local calendar, so a clock
 // time stays the same across a clock change.
@@ -60,4 +61,28 @@ export function setDay(times, attribute, day) {
 
 export function moveEndToNextDay(times) {
   return setDay(times, 'endAt', addDays(times.startAt, 1));
+}
+
+/** Returns the attributes that turn initialTimes into times. A line that gets an end is no longer paused. */
+export function getChangedTimes(initialTimes, times) {
+  const changedEntries = Object.entries(times).filter(([attribute, value]) => value !== initialTimes[attribute]);
+  return { ...Object.fromEntries(changedEntries), ...(!isOpen(times) && { pausedAt: null }) };
+}
+
+function haveSameSpan(first, second) {
+  return ['startAt', 'endAt'].every((attribute) => dropSeconds(first[attribute]) === dropSeconds(second[attribute]));
+}
+
+/**
+ * Lists the lines that can take the same times as editedLine: those that ran together with it or, if editedLine is new
+ * and so has no id, new lines for the default resources that have none.
+ */
+export function listCompanionLines(records, workEntry, editedLine) {
+  const { timeLines } = workEntry;
+  const lines = editedLine.id
+    ? timeLines.filter((line) => haveSameSpan(line, editedLine))
+    : listDefaultResources(records, workEntry).filter(({ resourceId }) =>
+        timeLines.every((line) => line.resourceId !== resourceId),
+      );
+  return lines.filter((line) => line.resourceId !== editedLine.resourceId && findResource(records, line));
 }

@@ -2,6 +2,7 @@ import { compareStrings, findByIds } from './collections';
 import { isSectionVisible } from './detailLevels';
 import { getCompany } from './tables';
 import { isOpen } from './timeLines';
+import { findAuthor } from './workEntryRules';
 
 function findActive(recordsById, ids = []) {
   return findByIds(recordsById, ids).filter((record) => record.active);
@@ -13,7 +14,7 @@ function findTaskTemplate(records, { orderId }) {
 
 /** Lists the `{ kind, resourceId }` of the author's staff record and of the task's default machines. */
 export function listDefaultResources(records, workEntry) {
-  const author = [...records.memberships.values()].find((membership) => membership.userId === workEntry.createdBy);
+  const author = findAuthor(records, workEntry);
   const hasMachines = isSectionVisible(getCompany(records).detailLevel, 'machines');
   const machineIds = hasMachines ? findTaskTemplate(records, workEntry)?.defaultMachineIds : [];
   return [

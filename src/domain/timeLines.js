@@ -75,3 +75,8 @@ export function getClockChangeMinutes(timeLine) {
 export function findResource(records, { kind, resourceId }) {
   return (kind === 'staff' ? records.staff : records.machines).get(resourceId);
 }
+
+/** Returns the kind of the time lines that reference resourceId. */
+export function getResourceKind(records, resourceId) {
+  return records.staff.has(resourceId) ? 'staff' : 'machine';
+}

@@ -17,6 +17,11 @@ export function checkWorkEntryEditable(membership, workEntry) {
   }
 }
 
+/** Returns the membership of the user who created workEntry, or undefined once that user has left. */
+export function findAuthor({ memberships }, workEntry) {
+  return [...memberships.values()].find((membership) => membership.userId === workEntry.createdBy);
+}
+
 /** Lists the drafts that a user created. */
 export const listDrafts = memoize((workEntries, userId) =>
   (getWorkEntriesByStatus(workEntries).get('draft') ?? []).filter((workEntry) => workEntry.createdBy === userId),
@@ -44,10 +49,18 @@ function getStartDate(timeLines, fallbackDate) {
   return timeLines.length === 0 ? fallbackDate : toCalendarDate(getFirstStartAt(timeLines));
 }
 
-/** Returns the attributes that give workEntry timeLines. Its date follows the first start, unless it was edited. */
+/**
+ * Returns the attributes that give workEntry timeLines. Its date follows the first start, unless it was edited, and an
+ * open timer returns it to draft, without the note of an earlier review.
+ */
 export function replaceTimeLines(workEntry, timeLines) {
+  const isReturningToDraft = workEntry.status === 'submitted' && hasOpenTimer({ timeLines });
   const isDateEdited = workEntry.date !== getStartDate(workEntry.timeLines, workEntry.date);
-  return { timeLines, date: isDateEdited ? workEntry.date : getStartDate(timeLines, workEntry.date) };
+  return {
+    timeLines,
+    date: isDateEdited ? workEntry.date : getStartDate(timeLines, workEntry.date),
+    ...(isReturningToDraft && { status: 'draft', reviewNote: null }),
+  };
 }
 
 /** Returns the attributes that give workEntry fieldIds. Its area follows the fields, unless it was edited. */

@@ -1,14 +1,10 @@
 import memoize from 'memoize-one';
 
-import { compareStrings } from './collections';
-import { hasReachedStatus } from './orderRules';
+import { compareStrings, findByIds } from './collections';
+import { selectOrders } from './orderList';
+import { hasOrderParents, hasReachedStatus } from './orderRules';
+import { buildSearchText, createSearchMatcher } from './textSearch';
 import { getFirstStartAt } from './workEntryRules';
-
-/** The groups of unfinished orders, most urgent first. */
-export const ORDER_GROUPS = ['today', 'inProgress', 'open'];
-
-/** Sorts after every calendar date. */
-const UNPLANNED_DATE = '9999';
 
 function haveSameItems([first], [second]) {
   return first.length === second.length && first.every((item, index) => item === second[index]);
@@ -31,17 +27,33 @@ export function listSentWorkEntries(workEntries, userId) {
   );
 }
 
-/** Lists the orders that are open or in progress, by planned date. */
-export const listUnfinishedOrders = memoize((orders) =>
-  [...orders.values()]
-    .filter((order) => !hasReachedStatus(order, 'done'))
-    .sort((first, second) => compareStrings(first.plannedDate ?? UNPLANNED_DATE, second.plannedDate ?? UNPLANNED_DATE)),
-);
+function isUnfinished(order) {
+  return !hasReachedStatus(order, 'done');
+}
 
-/** Returns the member of ORDER_GROUPS that an unfinished order belongs to. */
-export function getOrderGroup({ plannedDate, status }, today) {
-  if (plannedDate === today) {
-    return 'today';
+/** Lists the orders that are open or in progress, of customerId or, if it is null, of all customers. */
+export function listUnfinishedOrders(records, customerId) {
+  return selectOrders(records, customerId).filter(isUnfinished);
+}
+
+/** Returns the orders whose customer, town, task or fields match query. */
+export function searchOrders({ customers, fields, taskTemplates }, orders, query) {
+  if (query === '') {
+    return orders;
   }
-  return status === 'in_progress' ? 'inProgress' : 'open';
+  const matchesQuery = createSearchMatcher(query);
+  return orders.filter(({ customerId, taskTemplateId, fieldIds }) => {
+    const customer = customers.get(customerId);
+    const names = [customer, taskTemplates.get(taskTemplateId), ...findByIds(fields, fieldIds)].map(({ name }) => name);
+    return matchesQuery(buildSearchText([...names, customer.town]));
+  });
+}
+
+const listOrdersOfDate = memoize((orders, date) => [...orders.values()].filter((order) => order.plannedDate === date));
+
+/** Lists the unfinished orders that are planned for date. */
+export function listPlannedOrders(records, date) {
+  return listOrdersOfDate(records.orders, date).filter(
+    (order) => isUnfinished(order) && hasOrderParents(records, order),
+  );
 }

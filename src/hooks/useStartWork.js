@@ -16,7 +16,7 @@ import { useSwitchWorkQuestion } from './useSwitchWorkQuestion';
  */
 export function useStartWork(navigate) {
   const { haptics } = usePlatform();
-  const { replica } = useWorkspace().repositoryContext;
+  const { replica } = useWorkspace();
   const { userId } = useMembership();
   const timerRepository = useRepository(createTimerRepository);
   const askToSwitchWork = useSwitchWorkQuestion();

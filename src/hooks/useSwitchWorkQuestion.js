@@ -13,7 +13,7 @@ import { getOrderDetails } from './useOrderDetails';
  */
 export function useSwitchWorkQuestion() {
   const { t } = useTranslation('record');
-  const { replica } = useWorkspace().repositoryContext;
+  const { replica } = useWorkspace();
   const { userId } = useMembership();
   const requestConfirmation = useConfirmation();
 

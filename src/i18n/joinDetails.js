@@ -2,3 +2,7 @@
 export function joinDetails(details) {
   return details.filter(Boolean).join(' · ');
 }
+
+export function joinNames(records) {
+  return records.map((record) => record.name).join(', ');
+}

@@ -1,7 +1,7 @@
 import { toCalendarDate } from '@domain/calendarDates';
 import { listStartableResources } from '@domain/prefilledLines';
 import { isOpen } from '@domain/timeLines';
-import { hasOpenTimer, pauseTimer, resumeTimer, startTimer, stopTimer } from '@domain/timers';
+import { pauseTimer, resumeTimer, startTimer, stopTimer } from '@domain/timers';
 import { findContinuedDraft, listDrafts, listRunningWork, replaceTimeLines, upsertLine } from '@domain/workEntryRules';
 
 import { buildDraftAttributes, buildWorkEntryChange, getEditableWorkEntry } from './workEntryChanges';
@@ -13,7 +13,7 @@ export function createTimerRepository({ replica, createId, getNow, getMembership
       const openLine = workEntry.timeLines.find((line) => isOpen(line) && line.resourceId === resource.resourceId);
       return openLine ? resumeTimer(openLine, now) : startTimer({ ...resource, id: createId() }, now);
     });
-    return { ...replaceTimeLines(workEntry, runningLines.reduce(upsertLine, workEntry.timeLines)), status: 'draft' };
+    return replaceTimeLines(workEntry, runningLines.reduce(upsertLine, workEntry.timeLines));
   }
 
   function buildStopChanges(records, stoppedWorkEntryIds, now) {

@@ -1,3 +1,4 @@
+import { isFuture } from 'date-fns/isFuture';
 import { array, number, object, string } from 'yup';
 
 import { MAX_LINE_COUNT } from '../limits';
@@ -8,7 +9,7 @@ import { areaSchema, noteSchema, quantitySchema } from './attributeSchemas';
 const PAUSE_MESSAGE = 'record:validation.pauseMinutes';
 const LINE_COUNT_MESSAGE = { key: 'record:validation.lineCount', parameters: { maxCount: MAX_LINE_COUNT } };
 
-export function endsBeforeStart(timeLine) {
+function endsBeforeStart(timeLine) {
   const { start, end } = getSpan(timeLine);
   return !isOpen(timeLine) && end < start;
 }
@@ -17,8 +18,7 @@ function hasExcessivePause(timeLine) {
   return !endsBeforeStart(timeLine) && calculateMinutes(timeLine) < 0;
 }
 
-/** The attributes of a time line that a user enters. */
-export const timesSchema = object({
+const timesSchema = object({
   startAt: string().required('validation:required'),
   endAt: string()
     .nullable()
@@ -31,6 +31,15 @@ export const timesSchema = object({
     .min(0, PAUSE_MESSAGE)
     .default(0)
     .test('pauseWithinLine', 'record:validation.pauseTooLong', (_, { parent }) => !hasExcessivePause(parent)),
+});
+
+/** The times that a user enters. A stored timer may lie in the future, because a device clock can be set back. */
+export const manualTimesSchema = timesSchema.shape({
+  startAt: timesSchema.fields.startAt.test(
+    'timerStartsInPast',
+    'record:validation.startInFuture',
+    (startAt, { parent }) => !(isOpen(parent) && isFuture(startAt)),
+  ),
 });
 
 const timeLineSchema = timesSchema.shape({
@@ -49,7 +58,7 @@ const quantityLineSchema = object({
   unit: string().oneOf(UNITS).required(),
 });
 
-/** The attributes of a work entry that its author may write. */
+/** The attributes of a work entry that recording writes. */
 export const workEntrySchema = object({
   orderId: string().required(),
   fieldIds: array(string().required()).required(),
@@ -57,6 +66,7 @@ export const workEntrySchema = object({
   date: string().required('validation:required'),
   status: string().oneOf(['draft', 'submitted']).required(),
   notes: noteSchema,
+  reviewNote: noteSchema,
   timeLines: array(timeLineSchema).max(MAX_LINE_COUNT, LINE_COUNT_MESSAGE).required(),
   quantityLines: array(quantityLineSchema).max(MAX_LINE_COUNT, LINE_COUNT_MESSAGE).required(),
 });

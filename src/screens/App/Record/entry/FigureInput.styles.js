@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+
+import { radius, sizes, spacing } from '@themes/layout';
+import { typography } from '@themes/typography';
+
+export const createStyles = (colors) =>
+  StyleSheet.create({
+    box: {
+      flexShrink: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      minHeight: sizes.mainButton,
+      paddingHorizontal: spacing.xs,
+      borderColor: colors.outline,
+      borderRadius: radius.control,
+      borderWidth: 1,
+    },
+    focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+    invalid: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
+    text: {
+      ...typography.figure,
+      maxWidth: '100%',
+      padding: 0,
+      color: colors.onSurface,
+      textAlign: 'center',
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+    },
+  });

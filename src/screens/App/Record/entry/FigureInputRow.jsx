@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+
+import { AppText } from '@components/atoms/AppText';
+import { Column } from '@components/atoms/Column';
+import { Row } from '@components/atoms/Row';
+import { useDecimalText } from '@components/molecules/useDecimalText';
+
+import { FigureInput } from './FigureInput';
+import { styles } from './FigureInputRow.styles';
+
+/** A row of a card with its children on the left, a decimal input between two optional buttons, and its error below. */
+export function FigureInputRow({
+  label,
+  unit,
+  value,
+  error,
+  leadingButton,
+  trailingButton,
+  onChange,
+  onBlur,
+  children,
+}) {
+  const { text, ambiguityError, changeText } = useDecimalText(value, onChange);
+  const message = ambiguityError ?? error;
+
+  return (
+    <Column gap="xs" style={styles.row}>
+      <Row isWrapping justify="flex-end">
+        <View style={styles.title}>{children}</View>
+        <Row gap="xs" style={styles.controls}>
+          {leadingButton}
+          <FigureInput
+            label={label}
+            text={text}
+            unit={unit}
+            isInvalid={Boolean(message)}
+            onChangeText={changeText}
+            onBlur={onBlur}
+          />
+          {trailingButton}
+        </Row>
+      </Row>
+      {Boolean(message) && (
+        <AppText variant="caption" color="error" align="right" aria-live="polite">
+          {message}
+        </AppText>
+      )}
+    </Column>
+  );
+}

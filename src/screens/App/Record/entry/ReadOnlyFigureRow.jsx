@@ -1,0 +1,6 @@
+import { AppText } from '@components/atoms/AppText';
+import { ListRow } from '@components/molecules/ListRow';
+
+export function ReadOnlyFigureRow({ title, figure }) {
+  return <ListRow title={title} trailing={<AppText variant="figure">{figure}</AppText>} />;
+}

@@ -1,0 +1,55 @@
+import { faClipboardList } from '@fortawesome/free-solid-svg-icons/faClipboardList';
+import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@components/atoms/Button';
+import { Column } from '@components/atoms/Column';
+import { EmptyState } from '@components/molecules/EmptyState';
+import { SearchInput } from '@components/molecules/SearchInput';
+import { CardList } from '@components/organisms/CardList';
+import { buildOrderSections } from '@domain/orderList';
+import { searchOrders } from '@domain/workLists';
+import { useToday } from '@hooks/useNow';
+import { useRecords } from '@hooks/useRecords';
+
+import { OrderChoiceRow } from './OrderChoiceRow';
+
+export function OrderChoiceList({ orders, header, selectedOrderId, onSelect, onMakeOrder }) {
+  const { t } = useTranslation('record');
+  const records = useRecords();
+  const today = useToday();
+  const [query, setQuery] = useState('');
+  const sections = useMemo(
+    () =>
+      buildOrderSections(searchOrders(records, orders, query), today).map((section) => ({
+        title: t(`orders:list.sections.${section.key}`),
+        items: section.orders,
+      })),
+    [records, orders, query, today, t],
+  );
+  const emptyStateProps =
+    orders.length > 0
+      ? { icon: faMagnifyingGlass, title: t('noMatches.title'), message: t('noMatches.message') }
+      : { icon: faClipboardList, title: t('newRecord.noOrdersTitle'), message: t('newRecord.noOrdersMessage') };
+
+  return (
+    <CardList
+      header={
+        <Column gap="md">
+          {header}
+          {orders.length > 1 && <SearchInput placeholder={t('newRecord.search')} value={query} onChange={setQuery} />}
+        </Column>
+      }
+      sections={sections}
+      renderItem={(order) => (
+        <OrderChoiceRow order={order} isChecked={order.id === selectedOrderId} onPress={() => onSelect(order.id)} />
+      )}
+      emptyState={
+        <EmptyState {...emptyStateProps}>
+          <Button label={t('newRecord.makeOrder')} variant="tonal" onPress={onMakeOrder} />
+        </EmptyState>
+      }
+    />
+  );
+}

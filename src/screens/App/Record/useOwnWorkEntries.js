@@ -1,0 +1,20 @@
+import { useMemo } from 'react';
+
+import { listDrafts } from '@domain/workEntryRules';
+import { listSentWorkEntries, sortNewestFirst } from '@domain/workLists';
+import { useMembership } from '@hooks/useMembership';
+import { useTable } from '@hooks/useRecords';
+
+/** Returns the user's `drafts` and `sentEntries`, each newest first. */
+export function useOwnWorkEntries() {
+  const { userId } = useMembership();
+  const workEntries = useTable('workEntries');
+
+  return useMemo(
+    () => ({
+      drafts: sortNewestFirst(listDrafts(workEntries, userId)),
+      sentEntries: listSentWorkEntries(workEntries, userId),
+    }),
+    [workEntries, userId],
+  );
+}
