@@ -52,6 +52,8 @@ export async function openSyncDevice({ server, membership, ...options }) {
     getSyncItems: () => device.replica.getSyncItems(),
     getRecord: (table, recordId) => device.replica.getRecords()[table].get(recordId),
     upsert: (table, recordId, payload) => device.replica.write(() => [{ table, recordId, op: 'upsert', payload }]),
+    create: (table, ...records) =>
+      device.replica.write(() => records.map((payload) => ({ table, recordId: payload.id, op: 'upsert', payload }))),
     remove: (table, recordId) => device.replica.write(() => [{ table, recordId, op: 'delete' }]),
 
     async close() {

@@ -46,9 +46,7 @@ export async function uploadMedia(apiClient, { photoId, uploadPart }, signal) {
   const data = new FormData();
   data.append('id', photoId);
   data.append('file', uploadPart);
-  // On React Native, axios would otherwise label the body as URL-encoded. The native layer adds the boundary.
-  const headers = { 'Content-Type': 'multipart/form-data' };
-  const body = await apiClient.request({ method: 'post', url, data, headers, timeout: UPLOAD_TIMEOUT_MS, signal });
+  const body = await apiClient.request({ method: 'post', url, data, timeout: UPLOAD_TIMEOUT_MS, signal });
   checkBodyShape(body?.id === photoId, url);
 }
 
