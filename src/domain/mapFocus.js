@@ -3,7 +3,7 @@ import { getFieldPosition, getHomePosition } from './geometry';
 
 // The bounds that a map shows in each situation.
 
-const CLOSE_RADIUS_METERS = 350;
+const CLOSE_RADIUS_METERS = 400;
 const OVERVIEW_RADIUS_METERS = 1_200;
 const MIN_DETAIL_RADIUS_METERS = 90;
 const DETAIL_PADDING_RATIO = 0.15;

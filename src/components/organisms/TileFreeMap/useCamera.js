@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
-import { Easing, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useDebouncedCallback } from 'use-debounce';
 
@@ -8,7 +8,13 @@ import { fitCamera, getUncoveredCenter, zoomCamera } from './camera';
 const REDRAW_DELAY_MS = 60;
 const MAX_REDRAW_DELAY_MS = 300;
 
-export const CAMERA_TIMING = { duration: 400, easing: Easing.out(Easing.cubic) };
+/** A slow frame's timestamp can precede the animation's start. Extrapolating there can make the resolution negative. */
+function easeOutCubic(progress) {
+  'worklet';
+  return 1 - (1 - Math.max(progress, 0)) ** 3;
+}
+
+export const CAMERA_TIMING = { duration: 400, easing: easeOutCubic };
 
 /** `camera` changes every frame on the UI thread. `drawnCamera` trails it, and is the one that React draws for. */
 export function useCamera({ focusBounds, size, insets, onUserMove }) {

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { radius, shadows, sizes, spacing } from '@themes/layout';
+import { createFloatingStyle } from '@components/molecules/MapButton.styles';
+import { radius, sizes, spacing } from '@themes/layout';
 import { typography } from '@themes/typography';
 
 export const createStyles = (colors) =>
@@ -18,14 +19,13 @@ export const createStyles = (colors) =>
       borderRadius: radius.control,
     },
     readout: {
+      ...createFloatingStyle(colors),
       position: 'absolute',
       top: spacing.md,
       left: spacing.lg,
       paddingHorizontal: 14,
       paddingVertical: spacing.sm,
-      backgroundColor: colors.surface,
       borderRadius: radius.card,
-      boxShadow: shadows.floating,
       pointerEvents: 'none',
     },
     locateButton: { position: 'absolute', right: spacing.lg, bottom: spacing.md },

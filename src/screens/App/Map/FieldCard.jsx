@@ -1,6 +1,7 @@
 import { faLocationArrow } from '@fortawesome/free-solid-svg-icons/faLocationArrow';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '@components/atoms/AppText';
 import { Button } from '@components/atoms/Button';
@@ -18,6 +19,8 @@ import { useTable } from '@hooks/useRecords';
 
 import { FieldCustomerCard } from './FieldCustomerCard';
 import { NewRecordButton } from './NewRecordButton';
+
+const MIN_REGULAR_WIDTH = 370;
 
 /** Returns the work that is due on a field in a few words, or null. */
 function useOrderSummary(orders) {
@@ -50,6 +53,9 @@ export function FieldCard({ field, position, isCurrent, dismissButton }) {
   const openScreen = useOpenScreen();
   const orders = findUnfinishedOrders(useTable('orders'), field);
   const orderSummary = useOrderSummary(orders);
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
+  const currentLabel = t(isCompact ? 'nearby.here' : 'legend.current');
 
   return (
     <Column testID="field-card" gap="xs">
@@ -64,7 +70,7 @@ export function FieldCard({ field, position, isCurrent, dismissButton }) {
               {position && (
                 <Pill
                   icon={faLocationArrow}
-                  label={isCurrent ? t('legend.current') : formatDistance(calculateFieldDistance(position, field))}
+                  label={isCurrent ? currentLabel : formatDistance(calculateFieldDistance(position, field))}
                   tone={isCurrent ? 'info' : 'neutral'}
                   style={{ flexShrink: 0 }}
                 />
@@ -75,7 +81,7 @@ export function FieldCard({ field, position, isCurrent, dismissButton }) {
             </AppText>
           </Column>
         </Row>
-        <FieldCustomerCard customerId={field.customerId} />
+        <FieldCustomerCard customerId={field.customerId} hasChevron={!isCompact} />
         <NewRecordButton field={field} orders={orders} />
       </Column>
       <Row isWrapping gap="none" justify="space-evenly">

@@ -5,7 +5,7 @@ import { useRecord } from '@hooks/useRecords';
 
 import { ContactButtons } from '../shared/ContactButtons';
 
-export function FieldCustomerCard({ customerId }) {
+export function FieldCustomerCard({ customerId, hasChevron }) {
   const openScreen = useOpenScreen();
   const customer = useRecord('customers', customerId);
   if (!customer) {
@@ -15,7 +15,7 @@ export function FieldCustomerCard({ customerId }) {
   return (
     <Card>
       <ListRow
-        hasChevron
+        hasChevron={hasChevron}
         title={customer.name}
         subtitle={customer.town}
         actions={<ContactButtons isCompact customer={customer} />}

@@ -18,14 +18,14 @@ import { createStyles } from './MapScreen.styles';
 const SHORT_LEGEND_APPEARANCES = ['in_progress', 'open', 'done'];
 
 /** The short legend and the buttons along the bottom of the uncovered map. */
-export function MapControls({ mapState, positionState, insets, hasTiles, mapColors }) {
+export function MapControls({ mapState, positionState, insets, hasLegend, hasTiles, mapColors }) {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
   const [isLayersOpen, setIsLayersOpen] = useState(false);
 
   return (
     <View style={[styles.overlay, insets]}>
-      {mapState.hasFields && (
+      {hasLegend && (
         <Touchable
           aria-label={t('legend.title')}
           hitSlop={spacing.sm}

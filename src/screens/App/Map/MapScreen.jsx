@@ -25,12 +25,30 @@ const ESTIMATED_SHEET_HEIGHT = 280;
 /** Google Maps on Android throws if its padding leaves no room for the camera's bounds. */
 const MIN_UNCOVERED_HEIGHT = 48;
 
+/** On a lower map the legend would cover the position. */
+const MIN_HEIGHT_FOR_LEGEND = 190;
+
+function calculateInsets({ isWideLayout, isRadiusOpen, safeAreaTop, screenHeight, sheetHeight }) {
+  const barBottom = safeAreaTop + TOP_BAR_HEIGHT;
+  if (isWideLayout) {
+    return { top: barBottom, right: 0, bottom: 0, left: SIDE_PANEL_INSET };
+  }
+  const top = isRadiusOpen ? barBottom + RADIUS_CARD_HEIGHT : barBottom;
+  return {
+    top: Math.min(top, screenHeight - sheetHeight - MIN_UNCOVERED_HEIGHT),
+    right: 0,
+    bottom: sheetHeight,
+    left: 0,
+  };
+}
+
 export function MapScreen({ route }) {
   const { isDark, isWideLayout } = useTheme();
   const styles = useStyles(createStyles);
   const { isSampleMode } = useWorkspace();
   const { mapType } = useSettings();
   const isFocused = useIsFocused();
+  const safeAreaTop = useSafeAreaInsets().top;
   const positionState = usePosition();
   const mapState = useMapState(positionState.position, route.params);
   const getFieldAppearance = useFieldAppearance(mapState.currentField?.id);
@@ -39,11 +57,8 @@ export function MapScreen({ route }) {
   const [sheetHeight, setSheetHeight] = useState(ESTIMATED_SHEET_HEIGHT);
 
   const isSatellite = hasTiles && mapType === 'satellite';
-  const top =
-    useSafeAreaInsets().top + TOP_BAR_HEIGHT + (mapState.isRadiusOpen && !isWideLayout ? RADIUS_CARD_HEIGHT : 0);
-  const insets = isWideLayout
-    ? { top, right: 0, bottom: 0, left: SIDE_PANEL_INSET }
-    : { top: Math.min(top, screenHeight - sheetHeight - MIN_UNCOVERED_HEIGHT), right: 0, bottom: sheetHeight, left: 0 };
+  const { isRadiusOpen } = mapState;
+  const insets = calculateInsets({ isWideLayout, isRadiusOpen, safeAreaTop, screenHeight, sheetHeight });
 
   return (
     <View
@@ -63,11 +78,12 @@ export function MapScreen({ route }) {
         onUserMove={mapState.focus.stopFollowing}
         onTileSupportChange={setHasTiles}
       />
-      {(isWideLayout || !mapState.isRadiusOpen) && (
+      {(isWideLayout || !isRadiusOpen) && (
         <MapControls
           mapState={mapState}
           positionState={positionState}
           insets={insets}
+          hasLegend={mapState.hasFields && screenHeight - insets.top - insets.bottom >= MIN_HEIGHT_FOR_LEGEND}
           hasTiles={hasTiles}
           mapColors={getMapColors({ isDark, isSatellite })}
         />

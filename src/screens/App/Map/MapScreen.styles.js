@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { createFloatingStyle } from '@components/molecules/MapButton.styles';
 import { radius, shadows, sizes, spacing } from '@themes/layout';
 
 const SIDE_PANEL_WIDTH = 380;
@@ -12,7 +13,7 @@ export const TOP_BAR_HEIGHT = spacing.md + sizes.touchTarget;
 export const RADIUS_CARD_HEIGHT = 124;
 
 export const createStyles = (colors) => {
-  const floating = { backgroundColor: colors.surface, boxShadow: shadows.floating };
+  const floating = createFloatingStyle(colors);
   const capsule = { ...floating, flexDirection: 'row', alignItems: 'center', borderRadius: radius.sheet };
 
   return StyleSheet.create({
@@ -40,7 +41,7 @@ export const createStyles = (colors) => {
       paddingHorizontal: spacing.md,
     },
     legendDot: { width: 9, height: 9, borderRadius: radius.full },
-    legendItem: { minWidth: '45%', flexGrow: 1 },
+    legendItem: { flexBasis: '45%', flexGrow: 1 },
     swatch: { width: 30, height: 22, borderRadius: 6, borderWidth: 1.5 },
     sidePanel: {
       left: spacing.lg,
