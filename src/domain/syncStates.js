@@ -26,6 +26,14 @@ export function countUnsentRecords(syncItems) {
   return getSyncItemsByRecordId(syncItems).size;
 }
 
+/** Returns the state that the error of the last sync cycle stands for, or null if there was none. */
+export function getErrorState(lastErrorCode) {
+  if (!lastErrorCode) {
+    return null;
+  }
+  return lastErrorCode === 'network_error' ? 'offline' : 'unreachable';
+}
+
 /** Reduces the sync status to the one state that matters most, with the number of records in that state. */
 export function getSyncSummary({ syncItems, lastSyncAt, lastErrorCode }) {
   const { pending, failed, conflict } = countRecordsBySyncState(syncItems);
@@ -35,8 +43,5 @@ export function getSyncSummary({ syncItems, lastSyncAt, lastErrorCode }) {
   if (pending > 0) {
     return { state: 'pending', count: pending };
   }
-  if (lastErrorCode) {
-    return { state: lastErrorCode === 'network_error' ? 'offline' : 'unreachable', count: 0 };
-  }
-  return { state: lastSyncAt ? 'synced' : 'syncing', count: 0 };
+  return { state: getErrorState(lastErrorCode) ?? (lastSyncAt ? 'synced' : 'syncing'), count: 0 };
 }

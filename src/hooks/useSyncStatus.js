@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useWorkspace } from '@context/WorkspaceContext';
 import { getRecordSyncState, getSyncSummary } from '@domain/syncStates';
 
-/** Selects from `{ syncItems, isSyncing, lastSyncAt, lastErrorCode, pulledRecordCount }`. */
+/** Selects from `{ syncItems, deliveries, isSyncing, lastSyncAt, lastErrorCode, pulledRecordCount }`. */
 export function useSyncStatus(selector) {
   return useStore(useWorkspace().syncStatusStore, selector);
 }

@@ -37,9 +37,12 @@ export function createNumberFormatters({ locale, currency, t }) {
     return getSign(amount, isSigned) + formatCurrency(amount.abs(), decimalPlaces, decimalPlaces);
   }
 
+  function formatPrice(rate) {
+    return formatCurrency(rate, DECIMAL_LIMITS.rate.decimalPlaces, 2);
+  }
+
   function formatRate(rate, unit) {
-    const amount = formatCurrency(rate, DECIMAL_LIMITS.rate.decimalPlaces, 2);
-    return t('formats.rate', { amount, unit: t(`units.${unit}`, { count: 1 }) });
+    return t('formats.rate', { amount: formatPrice(rate), unit: t(`units.${unit}`, { count: 1 }) });
   }
 
   function formatUnit(unit, quantity = 2) {
@@ -69,6 +72,7 @@ export function createNumberFormatters({ locale, currency, t }) {
   return {
     formatNumber,
     formatMoney,
+    formatPrice,
     formatRate,
     formatUnit,
     formatQuantity,

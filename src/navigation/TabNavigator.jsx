@@ -1,12 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useTheme } from '@context/ThemeContext';
+import { usePendingPhotoRecovery } from '@hooks/useAttachPhotos';
 import { useIsOwner } from '@hooks/useMembership';
 import { getTabName, TAB_NAVIGATOR_ID } from '@hooks/useOpenScreen';
 
 import { SideRail } from './SideRail';
 import { TabBar } from './TabBar';
-import { tabRoutes } from './tabRoutes';
 import { TABS } from './tabs';
 import { TabStack } from './TabStack';
 
@@ -15,15 +15,14 @@ const Tab = createBottomTabNavigator();
 export function TabNavigator() {
   const { isWideLayout } = useTheme();
   const isOwner = useIsOwner();
-  const tabs = TABS.filter((tab) => tab.rootRouteName in tabRoutes).filter(
-    (tab) => !tab.isRailShortcut || (isWideLayout && isOwner),
-  );
+  usePendingPhotoRecovery();
+  const tabs = TABS.filter((tab) => !tab.isRailShortcut || (isWideLayout && isOwner));
   const Bar = isWideLayout ? SideRail : TabBar;
 
   return (
     <Tab.Navigator
       id={TAB_NAVIGATOR_ID}
-      initialRouteName={getTabName('Map' in tabRoutes ? 'Map' : 'More')}
+      initialRouteName={getTabName('Map')}
       backBehavior="initialRoute"
       screenOptions={{ headerShown: false, tabBarPosition: isWideLayout ? 'left' : 'bottom' }}
       tabBar={(barProps) => <Bar {...barProps} />}

@@ -6,13 +6,15 @@ export function createSettingsStore(deviceStorage) {
     language: 'system',
     appearance: 'system',
     mapType: 'satellite',
+    /** The work entry that the photo picker was last opened for. */
+    photoWorkEntryId: null,
 
     loadSettings: async () => set({ ...(await deviceStorage.loadSettings()) }),
 
     async updateSettings(changes) {
       set(changes);
-      const { language, appearance, mapType } = get();
-      await deviceStorage.saveSettings({ language, appearance, mapType });
+      const { language, appearance, mapType, photoWorkEntryId } = get();
+      await deviceStorage.saveSettings({ language, appearance, mapType, photoWorkEntryId });
     },
   }));
 }

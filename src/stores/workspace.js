@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createApiClient } from '@services/api/apiClient';
+import { createPhotoResolver } from '@sync/photoResolver';
 import { openReplica } from '@sync/replica';
 import { createSyncEngine } from '@sync/syncEngine';
 import { startSyncTriggers } from '@sync/triggers';
@@ -12,11 +13,11 @@ import { getDatabaseName, SAMPLE_DATABASE_NAME } from './workspaceDatabases';
  * @property {string} databaseName
  * @property {boolean} isSampleMode
  * @property {import('zustand').StoreApi} recordsStore `{ records, isDownloaded, areWorkEntriesLoaded }`
- * @property {import('zustand').StoreApi} syncStatusStore `syncItems` and the status of the sync engine.
+ * @property {import('zustand').StoreApi} syncStatusStore `syncItems`, `deliveries` and the status of the sync engine.
  * @property {(records: import('@domain/tables').Records) => object} selectMembership Returns the user's membership.
  * @property {object} repositoryContext The argument of every repository factory.
  * @property {Awaited<ReturnType<typeof openReplica>>} replica
- * @property {object} photoStorage
+ * @property {ReturnType<typeof createPhotoResolver>} resolvePhotoUri
  * @property {ReturnType<typeof createApiClient> | null} apiClient Null in sample mode.
  * @property {ReturnType<typeof createSyncEngine> | null} syncEngine Null in sample mode.
  * @property {() => Promise<void>} close
@@ -50,7 +51,7 @@ async function openLocalWorkspace(platform, { databaseName, membership, isSample
   }
 
   function publishQueue() {
-    syncStatusStore.setState({ syncItems: replica.getSyncItems() });
+    syncStatusStore.setState({ syncItems: replica.getSyncItems(), deliveries: replica.getSyncState().deliveries });
   }
 
   function selectMembership(records) {
@@ -68,7 +69,7 @@ async function openLocalWorkspace(platform, { databaseName, membership, isSample
     selectMembership,
     repositoryContext: { replica, photoStorage, createId, getNow, getMembership },
     replica,
-    photoStorage,
+    resolvePhotoUri: createPhotoResolver({ photoStorage }),
     apiClient: null,
     syncEngine: null,
     close: replica.close,
@@ -86,10 +87,10 @@ export function openSampleWorkspace(platform, membership) {
  * @returns {Promise<Workspace>}
  */
 export async function openSyncedWorkspace(platform, { membership, credentials, onTokenRefreshed, onSessionExpired }) {
-  const { apiUrl, httpAdapter, createId, connectivity, subscribeToForeground, createWebSocket } = platform;
+  const { apiUrl, httpAdapter, connectivity, subscribeToForeground, createWebSocket } = platform;
   const databaseName = getDatabaseName(membership);
   const localWorkspace = await openLocalWorkspace(platform, { databaseName, membership, isSampleMode: false });
-  const { replica, photoStorage, syncStatusStore } = localWorkspace;
+  const { replica, photoStorage } = localWorkspace.repositoryContext;
   let isOpen = true;
 
   const apiClient = createApiClient({
@@ -99,8 +100,8 @@ export async function openSyncedWorkspace(platform, { membership, credentials, o
     onTokenRefreshed: (token) => isOpen && onTokenRefreshed(token),
     onSessionExpired: () => isOpen && onSessionExpired(),
   });
-  const onStatusChanged = (syncStatus) => syncStatusStore.setState(syncStatus);
-  const syncEngine = createSyncEngine({ replica, apiClient, photoStorage, createId, getNow, onStatusChanged });
+  const onStatusChanged = (syncStatus) => localWorkspace.syncStatusStore.setState(syncStatus);
+  const syncEngine = createSyncEngine({ replica, apiClient, photoStorage, getNow, onStatusChanged });
   onStatusChanged(syncEngine.getStatus());
   const eventSources = { connectivity, subscribeToForeground, createWebSocket };
   const stopTriggers = startSyncTriggers({ syncEngine, replica, apiClient, ...eventSources });
@@ -112,5 +113,6 @@ export async function openSyncedWorkspace(platform, { membership, credentials, o
     await replica.close();
   }
 
-  return { ...localWorkspace, apiClient, syncEngine, close };
+  const resolvePhotoUri = createPhotoResolver({ photoStorage, apiClient });
+  return { ...localWorkspace, apiClient, syncEngine, resolvePhotoUri, close };
 }

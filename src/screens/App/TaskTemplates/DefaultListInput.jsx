@@ -6,6 +6,7 @@ import { PickerInput } from '@components/organisms/PickerInput';
 import { useFormatters } from '@context/FormattersContext';
 import { findByIds, sortByName } from '@domain/collections';
 import { useTable } from '@hooks/useRecords';
+import { joinNames } from '@i18n/joinDetails';
 
 import { getMasterDataIcon } from '../MasterData/masterDataIcons';
 
@@ -18,13 +19,12 @@ export function DefaultListInput({ label, table, kind, value, onChange }) {
   const options = sortByName(recordsById.values(), locale)
     .filter((record) => record.kind === kind && (record.active || value.includes(record.id)))
     .map(({ id, name, type }) => ({ id, title: name, subtitle: type, leading: <IconTile icon={icon} /> }));
-  const chosenNames = findByIds(recordsById, value).map(({ name }) => name);
 
   return (
     <PickerInput
       isMultiple
       label={label}
-      text={chosenNames.join(', ')}
+      text={joinNames(findByIds(recordsById, value))}
       placeholder={t('none')}
       options={options}
       emptyState={<EmptyState icon={icon} title={t(`${table}.empty`)} message={t('addUnderMore')} />}

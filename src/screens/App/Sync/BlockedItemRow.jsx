@@ -1,0 +1,42 @@
+import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
+import { faCodeCompare } from '@fortawesome/free-solid-svg-icons/faCodeCompare';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@components/atoms/AppText';
+import { IconTile } from '@components/atoms/IconTile';
+import { ListRow } from '@components/molecules/ListRow';
+import { useOpenScreen } from '@hooks/useOpenScreen';
+import { useRecords } from '@hooks/useRecords';
+import { useRepository } from '@hooks/useRepository';
+import { translateErrorCode } from '@i18n/errorMessages';
+import { createSyncQueueRepository } from '@repositories/syncQueueRepository';
+
+import { describeRecord } from './describeRecord';
+import { useDifferenceTexts } from './useDifferenceTexts';
+
+/** A failed or conflicting sync item, with its reason. */
+export function BlockedItemRow({ syncItem, laterItemCount }) {
+  const { t } = useTranslation('sync');
+  const { title } = describeRecord(t, useRecords(), syncItem);
+  const { formatLabel } = useDifferenceTexts(syncItem.table);
+  const conflict = useRepository(createSyncQueueRepository).getConflict(syncItem);
+  const openScreen = useOpenScreen();
+  const reason = conflict
+    ? t(`conflict.${conflict.type}.summary`, { attributes: conflict.differences.map(formatLabel).join(', ') })
+    : translateErrorCode(t, syncItem.lastError?.code);
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={reason}
+      leading={<IconTile icon={conflict ? faCodeCompare : faCircleExclamation} tone="error" />}
+      onPress={() => openScreen(conflict ? 'Conflict' : 'FailedItem', { recordId: syncItem.recordId })}
+    >
+      {laterItemCount > 0 && (
+        <AppText variant="caption" color="warning">
+          {t('waiting.laterChanges', { count: laterItemCount })}
+        </AppText>
+      )}
+    </ListRow>
+  );
+}

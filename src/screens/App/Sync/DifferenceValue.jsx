@@ -1,0 +1,26 @@
+import { AppText } from '@components/atoms/AppText';
+import { Column } from '@components/atoms/Column';
+import { FieldThumbnail } from '@components/atoms/FieldThumbnail';
+
+import { useDifferenceTexts } from './useDifferenceTexts';
+import { Photo } from '../Photos/Photo';
+
+const OUTLINE_SIZE = 104;
+
+/** One side of a difference. Outlines and photos are shown as pictures. */
+export function DifferenceValue({ table, difference, side }) {
+  const { formatValue } = useDifferenceTexts(table);
+  const value = difference[side];
+
+  if (difference.listName === 'photoIds' && value) {
+    return <Photo photoId={value} />;
+  }
+  return (
+    <Column gap="sm">
+      {difference.unitName === 'boundary' && (
+        <FieldThumbnail boundary={value.boundary} tone={side === 'mine' ? 'primary' : 'info'} size={OUTLINE_SIZE} />
+      )}
+      <AppText>{formatValue(difference, side)}</AppText>
+    </Column>
+  );
+}

@@ -1,0 +1,98 @@
+import { faArrowsRotate } from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
+import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
+import { faShareNodes } from '@fortawesome/free-solid-svg-icons/faShareNodes';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@components/atoms/AppText';
+import { Button } from '@components/atoms/Button';
+import { IconButton } from '@components/atoms/IconButton';
+import { Row } from '@components/atoms/Row';
+import { Notice } from '@components/molecules/Notice';
+import { Screen } from '@components/organisms/Screen';
+import { useFormatters } from '@context/FormattersContext';
+import { useAction } from '@hooks/useAction';
+import { useIsOwner } from '@hooks/useMembership';
+import { useOpenScreen } from '@hooks/useOpenScreen';
+import { useRecords } from '@hooks/useRecords';
+import { useRepository } from '@hooks/useRepository';
+import { translateErrorCode } from '@i18n/errorMessages';
+import { joinDetails } from '@i18n/joinDetails';
+import { createSyncQueueRepository } from '@repositories/syncQueueRepository';
+import { mergeValues } from '@sync/merge';
+import { isUpload } from '@sync/syncItems';
+import { sizes } from '@themes/layout';
+
+import { ChangeList } from './ChangeList';
+import { describeRecord } from './describeRecord';
+import { DiscardItemButton } from './DiscardItemButton';
+import { findEditorRoute } from './editorRoutes';
+import { useBlockedItem } from './useBlockedItem';
+import { useShareChanges } from './useShareChanges';
+
+function listChanges(syncItem) {
+  const { table, recordId, payload, baseValues } = syncItem;
+  const mine = isUpload(syncItem) ? { photoIds: [recordId] } : payload;
+  return mergeValues(table, { base: baseValues, mine, theirs: baseValues }).differences;
+}
+
+function FailedItemView({ syncItem }) {
+  const { t } = useTranslation('sync');
+  const { formatDateTime } = useFormatters();
+  const records = useRecords();
+  const editorRoute = findEditorRoute(records, syncItem, useIsOwner());
+  const { retryItem } = useRepository(createSyncQueueRepository);
+  const runAction = useAction();
+  const openScreen = useOpenScreen();
+  const changes = listChanges(syncItem);
+  const shareChanges = useShareChanges(syncItem, changes);
+  const { title, typeLabel } = describeRecord(t, records, syncItem);
+
+  const footer = (
+    <>
+      <Button
+        label={t('actions.retry')}
+        icon={faArrowsRotate}
+        onPress={() => runAction(() => retryItem(syncItem.id))}
+      />
+      <Row align="stretch">
+        {editorRoute && (
+          <Button
+            label={t('actions.edit')}
+            icon={faPen}
+            variant="tonal"
+            size="medium"
+            flex={1}
+            onPress={() => openScreen(editorRoute.name, editorRoute.params)}
+          />
+        )}
+        <DiscardItemButton syncItem={syncItem} />
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('record:states.failed')}
+      subtitle={joinDetails([typeLabel, title])}
+      headerTrailing={<IconButton icon={faShareNodes} label={t('share')} variant="header" onPress={shareChanges} />}
+      maxWidth={sizes.formWidth}
+      footer={footer}
+    >
+      <Notice
+        tone="error"
+        title={t(syncItem.op === 'delete' ? 'failed.deleteTitle' : 'failed.title')}
+        message={translateErrorCode(t, syncItem.lastError?.code)}
+      />
+      <AppText color="onSurfaceVariant">
+        {t('failed.message', { count: syncItem.attempts, time: formatDateTime(syncItem.changedAt) })}
+      </AppText>
+      <ChangeList title={t('changes.mine')} table={syncItem.table} differences={changes} side="mine" />
+    </Screen>
+  );
+}
+
+export function FailedItemScreen({ route }) {
+  const syncItem = useBlockedItem(route.params.recordId);
+
+  return syncItem ? <FailedItemView syncItem={syncItem} /> : null;
+}
