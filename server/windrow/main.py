@@ -15,6 +15,7 @@ from windrow.core.settings import Settings
 from windrow.health.router import router as health_router
 from windrow.imports.router import router as imports_router
 from windrow.media.router import router as media_router
+from windrow.office.frontend import add_office_client
 from windrow.realtime.listener import run_listener
 from windrow.realtime.router import router as realtime_router
 from windrow.realtime.subscriptions import SubscriptionRegistry
@@ -65,6 +66,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.engine = create_database_engine(settings.database_url)
     app.state.snapshot_engine = app.state.engine.execution_options(isolation_level="REPEATABLE READ")
     app.state.subscription_registry = SubscriptionRegistry()
+    if settings.office_directory is not None:
+        add_office_client(app, settings.office_directory)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     app.add_middleware(CORSMiddleware, allow_origins=settings.cors_origins, allow_methods=["*"], allow_headers=["*"])
     return app

@@ -3,10 +3,9 @@
 from uuid import uuid4
 
 from pydantic.alias_generators import to_camel
-from pydantic_core import to_json
-from sqlalchemy import text
 
 from windrow.auth.service import create_user, find_user, issue_tokens, refresh_access_token
+from windrow.core.bulk_insert import insert_rows
 from windrow.models import ChangeCounter, QuantityLine, TimeLine
 from windrow.sync.tables import SYNCED_TABLES
 
@@ -14,31 +13,24 @@ INSERT_BATCH_SIZE = 5_000
 LINE_MODELS = {"timeLines": TimeLine, "quantityLines": QuantityLine}
 
 
-def insert_rows(session, model, records):
-    """Insert camelCase records. PostgreSQL converts their JSON values to the column types."""
-    table = model.__table__
-    attribute_names = {column.name: to_camel(column.name) for column in table.columns if not column.server_default}
-    column_list = ", ".join(attribute_names)
-    statement = text(
-        f"INSERT INTO {table.name} ({column_list}) "
-        f"SELECT {column_list} FROM json_populate_recordset(NULL::{table.name}, CAST(:rows AS json))"
-    )
+def insert_api_records(session, model, records):
+    attribute_names = {column.name: to_camel(column.name) for column in model.__table__.columns}
     for start_index in range(0, len(records), INSERT_BATCH_SIZE):
         rows = [
-            {column_name: record[attribute_name] for column_name, attribute_name in attribute_names.items()}
+            {column_name: record.get(attribute_name) for column_name, attribute_name in attribute_names.items()}
             for record in records[start_index : start_index + INSERT_BATCH_SIZE]
         ]
-        session.execute(statement, {"rows": to_json(rows).decode()})
+        insert_rows(session, model, rows)
 
 
-def insert_records(session, company_id, records_by_table):
+def insert_workspace(session, company_id, records_by_table):
     change_number = 0
     for table_name, table in SYNCED_TABLES.items():
         records = [
             {**record, "companyId": company_id, "changeNumber": number}
             for number, record in enumerate(records_by_table.get(table_name, []), start=change_number + 1)
         ]
-        insert_rows(session, table.model, records)
+        insert_api_records(session, table.model, records)
         change_number += len(records)
     for attribute_name, model in LINE_MODELS.items():
         lines = [
@@ -46,7 +38,7 @@ def insert_records(session, company_id, records_by_table):
             for work_entry in records_by_table["workEntries"]
             for line_index, line in enumerate(work_entry[attribute_name])
         ]
-        insert_rows(session, model, lines)
+        insert_api_records(session, model, lines)
     session.add(ChangeCounter(company_id=company_id, change_number=change_number))
 
 
@@ -79,7 +71,7 @@ def seed_company(session, settings, records, accounts):
             {**record, "createdBy": user_ids[record["createdBy"]]} for record in records.get("workEntries", [])
         ],
     }
-    insert_records(session, company_id, {**records, **remapped_records})
+    insert_workspace(session, company_id, {**records, **remapped_records})
     signed_in_accounts = [
         build_signed_in_account(session, settings, account, user, company_id)
         for account, user in zip(accounts, users, strict=True)

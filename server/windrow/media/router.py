@@ -10,12 +10,11 @@ from windrow.core.database import SessionDependency
 from windrow.core.errors import ApiError, ErrorCode
 from windrow.core.limits import MAX_PHOTO_BYTES
 from windrow.core.settings import SettingsDependency
+from windrow.core.uploads import MULTIPART_OVERHEAD_BYTES, check_upload_size
 from windrow.media.files import get_media_path
 from windrow.media.schemas import MediaResponse
 from windrow.media.service import store_photo
 from windrow.models import Media
-
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 router = APIRouter(prefix="/media", tags=["media"], max_body_size=MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES)
 
@@ -29,9 +28,7 @@ def upload_media(
     settings: SettingsDependency,
 ) -> MediaResponse:
     """Store a photo under the id that the device chose. url is relative to the API's address."""
-    if file.size is not None and file.size > MAX_PHOTO_BYTES:
-        message = f"file has {file.size} bytes; the limit is {MAX_PHOTO_BYTES}"
-        raise ApiError(HTTPStatus.REQUEST_ENTITY_TOO_LARGE, ErrorCode.PAYLOAD_TOO_LARGE, message)
+    check_upload_size(file, MAX_PHOTO_BYTES)
     store_photo(session, settings.media_directory, membership.company_id, media_id, file.file)
     return MediaResponse(id=media_id, url=f"/media/{media_id}")
 

@@ -83,5 +83,6 @@ class WorkEntry(SyncedModel):
     cost_rates: Mapped[dict[str, str] | None] = mapped_column(JSON(none_as_null=True))
     review_note: Mapped[NoteColumn | None]
 
-    time_lines: Mapped[list[TimeLine]] = relationship(cascade="all, delete-orphan", lazy="selectin")
-    quantity_lines: Mapped[list[QuantityLine]] = relationship(cascade="all, delete-orphan", lazy="selectin")
+    # windrow.sync.line_buffer writes the lines.
+    time_lines: Mapped[list[TimeLine]] = relationship(viewonly=True, lazy="selectin")
+    quantity_lines: Mapped[list[QuantityLine]] = relationship(viewonly=True, lazy="selectin")

@@ -12,6 +12,7 @@ from sqlalchemy.orm import Session
 from windrow.models import Membership, SyncedModel
 from windrow.sync.counter import lock_change_counter, stamp_record
 from windrow.sync.errors import SyncErrorCode, SyncItemError
+from windrow.sync.line_buffer import LINE_MODELS, LineBuffer
 
 RecordT = TypeVar("RecordT", bound=SyncedModel)
 Reference = tuple[type[SyncedModel], UUID]
@@ -23,6 +24,7 @@ class PushContext:
     def __init__(self, session: Session, membership: Membership) -> None:
         self.membership = membership
         self.changed_models: set[type[SyncedModel]] = set()
+        self.line_buffers = {attribute_name: LineBuffer(attribute_name) for attribute_name in LINE_MODELS}
         self._session = session
         self._counter = lock_change_counter(session, membership.company_id)
         self._records_by_model: dict[type[SyncedModel], dict[UUID, Any]] = defaultdict(dict)
@@ -70,6 +72,12 @@ class PushContext:
     def delete_record(self, record: SyncedModel) -> None:
         record.deleted_at = datetime.now(UTC)
         self._stamp_record(record)
+
+    def write_changes(self) -> None:
+        """Send every change to the database. Call this once, after the last item."""
+        self._session.flush()
+        for line_buffer in self.line_buffers.values():
+            line_buffer.write_lines(self._session, self.membership.company_id)
 
     def _stamp_record(self, record: SyncedModel) -> None:
         stamp_record(self._counter, record)

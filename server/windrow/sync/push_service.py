@@ -76,7 +76,7 @@ def push_items(session: Session, membership: Membership, items: Sequence[ParsedI
     applied_ids = set(replayed_ids)
     results = [push_item(context, item, applied_ids) for item in items]
     if context.changed_models:
-        session.flush()
+        context.write_changes()
         store_applied_ids(session, company_id, applied_ids - replayed_ids)
         announce_change(session, company_id, get_change_scope(context))
 

@@ -1,18 +1,16 @@
 """Rules for the time lines and quantity lines of a work entry."""
 
-from collections.abc import Iterator, Mapping
+from collections.abc import Iterator, Mapping, Sequence
 from typing import Any
 
 from windrow.core.limits import MAX_LINE_COUNT
 from windrow.models import Machine, Product, Staff, WorkEntry
 from windrow.models.enums import ResourceKind, Unit, WorkEntryStatus
-from windrow.models.work_entry import Line, QuantityLine, TimeLine
 from windrow.sync.errors import SyncErrorCode, SyncItemError
 from windrow.sync.line_schemas import QuantityLineRecord
 from windrow.sync.push_context import PushContext, Reference
 from windrow.sync.upsert import Upsert
 
-LINE_MODELS: dict[str, type[Line]] = {"time_lines": TimeLine, "quantity_lines": QuantityLine}
 CONVERTIBLE_UNIT_PAIRS = ({Unit.KILOGRAM, Unit.TONNE}, {Unit.LITRE, Unit.CUBIC_METRE})
 
 
@@ -35,23 +33,21 @@ def check_quantity_line(line: QuantityLineRecord, product: Product) -> None:
         )
 
 
+def get_resulting_lines(context: PushContext, upsert: Upsert[WorkEntry], attribute_name: str) -> Sequence[Any]:
+    if upsert.stored_record is None or attribute_name in upsert.values:
+        return list(upsert.values[attribute_name])
+    return context.line_buffers[attribute_name].get_lines(upsert.stored_record)
+
+
 def check_lines(context: PushContext, upsert: Upsert[WorkEntry]) -> None:
-    line_count = len(upsert["time_lines"]) + len(upsert["quantity_lines"])
+    time_lines = get_resulting_lines(context, upsert, "time_lines")
+    line_count = len(time_lines) + len(get_resulting_lines(context, upsert, "quantity_lines"))
     if line_count > MAX_LINE_COUNT:
         raise SyncItemError(
             SyncErrorCode.INVALID_ITEM, f"work entry has {line_count} lines; the limit is {MAX_LINE_COUNT}"
         )
-    has_open_timer = any(time_line.end_at is None for time_line in upsert["time_lines"])
+    has_open_timer = any(time_line.end_at is None for time_line in time_lines)
     if has_open_timer and upsert["status"] is not WorkEntryStatus.DRAFT:
         raise SyncItemError(SyncErrorCode.OPEN_TIMERS, "a time line with endAt=null requires status=draft")
     for quantity_line in upsert.values.get("quantity_lines", []):
         check_quantity_line(quantity_line, context.get_record(Product, quantity_line.product_id))
-
-
-def build_line_rows(values: Mapping[str, Any]) -> dict[str, list[Line]]:
-    """Return the rows that replace each list of lines in values."""
-    return {
-        name: [model(line_index=line_index, **vars(line)) for line_index, line in enumerate(values[name])]
-        for name, model in LINE_MODELS.items()
-        if name in values
-    }

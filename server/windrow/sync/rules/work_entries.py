@@ -8,11 +8,12 @@ from windrow.sync.errors import SyncErrorCode, SyncItemError
 from windrow.sync.item_schemas import SyncItem
 from windrow.sync.push_context import PushContext, Reference
 from windrow.sync.rules.base import TableRules
-from windrow.sync.rules.lines import build_line_rows, check_lines, list_line_references
+from windrow.sync.rules.lines import check_lines, list_line_references
 from windrow.sync.rules.relations import restore_deleted_order
 from windrow.sync.upsert import Upsert
 
-REVIEW_ATTRIBUTES = {"status", "review_note", "billing_rates", "cost_rates"}
+RATE_ATTRIBUTES = {"billing_rates", "cost_rates"}
+REVIEW_ATTRIBUTES = {"status", "review_note", *RATE_ATTRIBUTES}
 
 
 def check_not_accepted(work_entry: WorkEntry) -> None:
@@ -31,8 +32,9 @@ def check_worker_upsert(upsert: Upsert[WorkEntry]) -> None:
         check_not_accepted(upsert.stored_record)
     if upsert["status"] is WorkEntryStatus.ACCEPTED:
         raise SyncItemError(ErrorCode.FORBIDDEN, "role=worker may not set status=accepted")
-    if upsert.is_changing("billing_rates") or upsert.is_changing("cost_rates"):
-        raise SyncItemError(ErrorCode.FORBIDDEN, "role=worker may not change billingRates or costRates")
+    # Rates equal to the stored ones are rejected too, or the outcome would confirm a guessed cost.
+    if any(upsert.values.get(name) is not None or upsert.is_changing(name) for name in RATE_ATTRIBUTES):
+        raise SyncItemError(ErrorCode.FORBIDDEN, "role=worker may not write billingRates or costRates")
     if upsert.is_changing("review_note") and upsert["review_note"] is not None:
         raise SyncItemError(ErrorCode.FORBIDDEN, "role=worker may not write a reviewNote")
 
@@ -78,7 +80,12 @@ class WorkEntryRules(TableRules[WorkEntry]):
 
     def apply_upsert(self, context: PushContext, record: WorkEntry, values: Mapping[str, Any]) -> None:
         record.created_by = record.created_by or context.membership.user_id
-        super().apply_upsert(context, record, {**values, **build_line_rows(values)})
+        for name, value in values.items():
+            if name in context.line_buffers:
+                context.line_buffers[name].replace_lines(record, value)
+            else:
+                setattr(record, name, value)
+        context.save_record(record)
         restore_deleted_order(context, record.order_id)
 
     def apply_delete(self, context: PushContext, record: WorkEntry) -> None:
