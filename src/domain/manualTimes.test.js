@@ -1,7 +1,16 @@
-import { buildWorkEntry } from '@tests/support/factories';
+import { buildRecords, buildWorkEntry } from '@tests/support/factories';
+import { baler, buildRecordingWorkspace, buildWorkerEntry, driver } from '@tests/support/recordingWorkspace';
 import { buildLocalTime, buildTimeLineBetween } from '@tests/support/timeLineFactories';
 
-import { getTimes, moveEndToNextDay, setClockTime, setDay, suggestTimes } from './manualTimes';
+import {
+  getChangedTimes,
+  getTimes,
+  listCompanionLines,
+  moveEndToNextDay,
+  setClockTime,
+  setDay,
+  suggestTimes,
+} from './manualTimes';
 
 function buildTimes(localStart, localEnd) {
   return {
@@ -57,4 +66,21 @@ test('moveEndToNextDay keeps the clock time of the end', () => {
   expect(moveEndToNextDay(buildTimes('2026-07-14T21:30', '2026-07-14T01:15'))).toEqual(
     buildTimes('2026-07-14T21:30', '2026-07-15T01:15'),
   );
+});
+
+test('getChangedTimes of an open timer holds only the changed start', () => {
+  const times = buildTimes('2026-07-14T07:30', null);
+
+  expect(getChangedTimes(buildTimes('2026-07-14T08:00', null), times)).toEqual({ startAt: times.startAt });
+});
+
+test.each([
+  ['08:00:40', 1],
+  ['08:01', 0],
+])('listCompanionLines of a line from 08:00, beside one from %s, has length %d', (startTime, expected) => {
+  const driverLine = buildTimeLineBetween('08:00', '12:00', { resourceId: driver.id });
+  const balerLine = buildTimeLineBetween(startTime, '12:00', { kind: 'machine', resourceId: baler.id });
+  const workEntry = buildWorkerEntry({ timeLines: [driverLine, balerLine] });
+
+  expect(listCompanionLines(buildRecords(buildRecordingWorkspace()), workEntry, driverLine)).toHaveLength(expected);
 });

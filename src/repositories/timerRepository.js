@@ -19,8 +19,8 @@ export function createTimerRepository({ replica, createId, getNow, getMembership
   function buildStopChanges(records, stoppedWorkEntryIds, now) {
     return listRunningWork(records.workEntries, getMembership().userId)
       .filter(({ id }) => stoppedWorkEntryIds.includes(id))
-      .map(({ id, timeLines }) =>
-        buildWorkEntryChange(id, { timeLines: timeLines.map((line) => stopTimer(line, now)) }),
+      .map((workEntry) =>
+        buildWorkEntryChange(workEntry, { timeLines: workEntry.timeLines.map((line) => stopTimer(line, now)) }),
       );
   }
 
@@ -28,10 +28,11 @@ export function createTimerRepository({ replica, createId, getNow, getMembership
   function changeTimers(changeTimer, workEntryId, timeLineIds) {
     const now = getNow();
     return replica.write((records) => {
-      const timeLines = getEditableWorkEntry(records, workEntryId, getMembership()).timeLines.map((line) =>
+      const workEntry = getEditableWorkEntry(records, workEntryId, getMembership());
+      const timeLines = workEntry.timeLines.map((line) =>
         !timeLineIds || timeLineIds.includes(line.id) ? changeTimer(line, now) : line,
       );
-      return [buildWorkEntryChange(workEntryId, { timeLines })];
+      return [buildWorkEntryChange(workEntry, { timeLines })];
     });
   }
 
@@ -52,7 +53,7 @@ export function createTimerRepository({ replica, createId, getNow, getMembership
         workEntryId = workEntry.id;
         return [
           ...buildStopChanges(records, stoppedWorkEntryIds, now),
-          buildWorkEntryChange(workEntryId, { ...newAttributes, ...startAttributes }),
+          buildWorkEntryChange(workEntry, { ...newAttributes, ...startAttributes }),
         ];
       });
       return workEntryId;
@@ -65,7 +66,7 @@ export function createTimerRepository({ replica, createId, getNow, getMembership
         const workEntry = getEditableWorkEntry(records, workEntryId, getMembership());
         return [
           ...buildStopChanges(records, stoppedWorkEntryIds, now),
-          buildWorkEntryChange(workEntryId, buildStartAttributes(workEntry, resources, now)),
+          buildWorkEntryChange(workEntry, buildStartAttributes(workEntry, resources, now)),
         ];
       });
     },

@@ -1,5 +1,7 @@
+import { AppError } from '@domain/AppError';
 import { toCalendarDate } from '@domain/calendarDates';
 import { findByIds } from '@domain/collections';
+import { MAX_LINE_COUNT } from '@domain/limits';
 import { parseAttributes } from '@domain/schemas/attributeSchemas';
 import { workEntrySchema } from '@domain/schemas/workEntrySchema';
 import { sumAreas } from '@domain/workedArea';
@@ -14,10 +16,19 @@ export function getEditableWorkEntry(records, workEntryId, membership) {
   return workEntry;
 }
 
-/** Validates attributes and returns the change that writes them. */
-export function buildWorkEntryChange(recordId, attributes) {
+function checkLineCount({ timeLines, quantityLines }) {
+  const lineCount = timeLines.length + quantityLines.length;
+  if (lineCount > MAX_LINE_COUNT) {
+    const message = `lineCount=${lineCount} exceeds ${MAX_LINE_COUNT}`;
+    throw new AppError('record:errors.tooManyLines', message, { maxCount: MAX_LINE_COUNT });
+  }
+}
+
+/** Validates attributes and returns the change that writes them to workEntry. A new workEntry needs only its id. */
+export function buildWorkEntryChange(workEntry, attributes) {
+  checkLineCount({ ...workEntry, ...attributes });
   const payload = parseAttributes(workEntrySchema.pick(Object.keys(attributes)), attributes);
-  return { table: 'workEntries', recordId, op: 'upsert', payload };
+  return { table: 'workEntries', recordId: workEntry.id, op: 'upsert', payload };
 }
 
 /** Returns the attributes of a new draft on one field, or without fieldId on all fields of its order. */
@@ -31,5 +42,6 @@ export function buildDraftAttributes(records, { orderId, fieldId }, now) {
     date: toCalendarDate(now),
     status: 'draft',
     timeLines: [],
+    quantityLines: [],
   };
 }

@@ -28,7 +28,7 @@ export function createWorkEntryRepository({ replica, createId, getNow, getMember
 
   function writeAttributes(workEntryId, buildAttributes) {
     return writeChanges(workEntryId, (workEntry, records) => [
-      buildWorkEntryChange(workEntryId, buildAttributes(workEntry, records)),
+      buildWorkEntryChange(workEntry, buildAttributes(workEntry, records)),
     ]);
   }
 
@@ -44,7 +44,7 @@ export function createWorkEntryRepository({ replica, createId, getNow, getMember
     async createWorkEntry(target) {
       const workEntryId = createId();
       await replica.write((records) => [
-        buildWorkEntryChange(workEntryId, buildDraftAttributes(records, target, getNow())),
+        buildWorkEntryChange({ id: workEntryId }, buildDraftAttributes(records, target, getNow())),
       ]);
       return workEntryId;
     },
@@ -86,7 +86,7 @@ export function createWorkEntryRepository({ replica, createId, getNow, getMember
         }
         const quantityLines = workEntry.quantityLines.filter(hasQuantity);
         return [
-          buildWorkEntryChange(workEntryId, { status: 'submitted', quantityLines }),
+          buildWorkEntryChange(workEntry, { status: 'submitted', quantityLines }),
           ...buildForwardSteps(getExistingRecord(records, 'orders', workEntry.orderId), 'in_progress'),
         ];
       }),

@@ -125,11 +125,17 @@ describe('saveTimeLines', () => {
   test.each([
     ['an end before the start', [buildTimeLineBetween('10:00', '08:00')], 'timeLines[0].endAt'],
     ['a pause longer than the line', [buildTimeLine({ pauseMinutes: 61 })], 'timeLines[0].pauseMinutes'],
-    ['too many lines', Array.from({ length: MAX_LINE_COUNT + 1 }, () => buildTimeLine()), 'timeLines'],
   ])('rejects %s', async (_, timeLines, path) => {
     const { repository, id } = await setUpRepository();
 
     await expect(repository.saveTimeLines(id, timeLines)).rejects.toMatchObject({ path });
+  });
+
+  test('counts quantity lines towards the line limit', async () => {
+    const quantityLines = Array.from({ length: MAX_LINE_COUNT }, () => buildQuantityLine());
+    const { repository, id } = await setUpRepository({ quantityLines });
+
+    await expect(repository.saveTimeLines(id, [buildTimeLine()])).rejects.toThrow('lineCount=501');
   });
 });
 

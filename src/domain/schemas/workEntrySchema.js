@@ -1,13 +1,11 @@
 import { isFuture } from 'date-fns/isFuture';
 import { array, number, object, string } from 'yup';
 
-import { MAX_LINE_COUNT } from '../limits';
 import { UNITS } from '../quantities';
 import { calculateMinutes, getSpan, isOpen } from '../timeLines';
 import { areaSchema, noteSchema, quantitySchema } from './attributeSchemas';
 
 const PAUSE_MESSAGE = 'record:validation.pauseMinutes';
-const LINE_COUNT_MESSAGE = { key: 'record:validation.lineCount', parameters: { maxCount: MAX_LINE_COUNT } };
 
 function endsBeforeStart(timeLine) {
   const { start, end } = getSpan(timeLine);
@@ -67,6 +65,6 @@ export const workEntrySchema = object({
   status: string().oneOf(['draft', 'submitted']).required(),
   notes: noteSchema,
   reviewNote: noteSchema,
-  timeLines: array(timeLineSchema).max(MAX_LINE_COUNT, LINE_COUNT_MESSAGE).required(),
-  quantityLines: array(quantityLineSchema).max(MAX_LINE_COUNT, LINE_COUNT_MESSAGE).required(),
+  timeLines: array(timeLineSchema).required(),
+  quantityLines: array(quantityLineSchema).required(),
 });

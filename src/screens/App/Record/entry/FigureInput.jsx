@@ -6,18 +6,17 @@ import { useStyles, useTheme } from '@context/ThemeContext';
 
 import { createStyles } from './FigureInput.styles';
 
-const DIGIT_WIDTH = 13;
-const MIN_DIGIT_COUNT = 5;
-const MAX_DIGIT_COUNT = 9;
+const DIGIT_WIDTH = 12.5;
+const CARET_WIDTH = 3;
 
-/** A compact decimal input with its unit below the number. Its whole box focuses it, and it grows with its text. */
+/** A compact decimal input with its unit. Its whole box focuses it, and it grows with its text. */
 export function FigureInput({ label, text, unit, isInvalid, onChangeText, onBlur }) {
   const { colors, isDark } = useTheme();
   const { fontScale } = useWindowDimensions();
   const styles = useStyles(createStyles);
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
-  const digitCount = Math.min(Math.max(text.length, MIN_DIGIT_COUNT), MAX_DIGIT_COUNT);
+  const textWidth = Math.max(text.length, 1) * DIGIT_WIDTH * fontScale + CARET_WIDTH;
 
   function handleBlur() {
     setIsFocused(false);
@@ -41,13 +40,15 @@ export function FigureInput({ label, text, unit, isInvalid, onChangeText, onBlur
         placeholder="0"
         placeholderTextColor={colors.onSurfaceVariant}
         selectTextOnFocus
-        style={[styles.text, { width: digitCount * DIGIT_WIDTH * fontScale }]}
+        style={[styles.text, { width: textWidth }]}
         value={text}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
       />
-      <AppText variant="caption">{unit}</AppText>
+      <AppText variant="secondary" style={styles.unit}>
+        {unit}
+      </AppText>
     </Pressable>
   );
 }

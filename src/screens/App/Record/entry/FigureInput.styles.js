@@ -6,11 +6,15 @@ import { typography } from '@themes/typography';
 export const createStyles = (colors) =>
   StyleSheet.create({
     box: {
+      flexDirection: 'row',
+      flexGrow: 1,
       flexShrink: 1,
       alignItems: 'center',
       justifyContent: 'center',
+      gap: spacing.xs,
+      minWidth: 92,
       minHeight: sizes.mainButton,
-      paddingHorizontal: spacing.xs,
+      paddingHorizontal: spacing.sm,
       borderColor: colors.outline,
       borderRadius: radius.control,
       borderWidth: 1,
@@ -19,11 +23,13 @@ export const createStyles = (colors) =>
     invalid: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
     text: {
       ...typography.figure,
-      maxWidth: '100%',
+      flexShrink: 1,
+      minWidth: 0,
       padding: 0,
       color: colors.onSurface,
-      textAlign: 'center',
+      textAlign: 'right',
       outlineStyle: 'solid',
       outlineWidth: 0,
     },
+    unit: { flexShrink: 0, paddingTop: 3 },
   });

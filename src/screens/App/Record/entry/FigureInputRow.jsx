@@ -25,7 +25,7 @@ export function FigureInputRow({
 
   return (
     <Column gap="xs" style={styles.row}>
-      <Row isWrapping justify="flex-end">
+      <Row isWrapping gap="xs">
         <View style={styles.title}>{children}</View>
         <Row gap="xs" style={styles.controls}>
           {leadingButton}

@@ -20,6 +20,7 @@ import { StateNotice } from './StateNotice';
 import { SubmitFooter } from './SubmitFooter';
 import { TimeSection } from './TimeSection';
 import { useWorkEntryForm } from './useWorkEntryForm';
+import { PhotoSection } from '../../shared/PhotoSection';
 import { TabScreen } from '../../shared/TabScreen';
 
 export function WorkEntryEditor({ workEntry }) {
@@ -52,6 +53,7 @@ export function WorkEntryEditor({ workEntry }) {
         <QuantitySection {...sectionProps} form={form} kind="consumable" />
       )}
       <DetailsSection {...sectionProps} form={form} />
+      <PhotoSection workEntry={workEntry} />
       <PriceSection workEntry={workEntry} />
       {hasHiddenData(workEntry, detailLevel) && <Notice tone="neutral" message={t('entry.hiddenData')} />}
       {isEditableDraft && <DeleteDraftButton workEntryId={workEntry.id} />}
