@@ -6,9 +6,10 @@ const STEP_DEGREES = 0.0001;
 const form = document.querySelector('form');
 const inputs = form.elements;
 
-function showSettings({ isAirplaneMode, locationPermission, lat, lng }) {
+function showSettings({ isAirplaneMode, locationPermission, hasGpsSignal, lat, lng }) {
   inputs.isAirplaneMode.checked = isAirplaneMode;
   inputs.locationPermission.value = locationPermission;
+  inputs.hasGpsSignal.checked = hasGpsSignal;
   inputs.lat.value = lat.toFixed(6);
   inputs.lng.value = lng.toFixed(6);
 }
@@ -18,6 +19,7 @@ function saveSettings() {
     updateDeviceSettings({
       isAirplaneMode: inputs.isAirplaneMode.checked,
       locationPermission: inputs.locationPermission.value,
+      hasGpsSignal: inputs.hasGpsSignal.checked,
       lat: inputs.lat.valueAsNumber,
       lng: inputs.lng.valueAsNumber,
     });

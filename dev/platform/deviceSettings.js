@@ -8,6 +8,7 @@ export const DEVICE_SETTINGS_KEY = 'preview-device-settings';
 const DEFAULT_DEVICE_SETTINGS = {
   isAirplaneMode: false,
   locationPermission: 'granted',
+  hasGpsSignal: true,
   ...SAMPLE_POSITION,
   accuracyMeters: 4,
 };

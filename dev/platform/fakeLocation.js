@@ -14,13 +14,16 @@ function requestPermission() {
 }
 
 function watchPosition(options, onPosition) {
-  function reportPosition({ locationPermission, lat, lng, accuracyMeters }) {
-    if (locationPermission === 'granted') {
+  function reportPosition({ locationPermission, hasGpsSignal, lat, lng, accuracyMeters }) {
+    if (locationPermission === 'granted' && hasGpsSignal) {
       onPosition({ lat, lng, accuracyMeters });
     }
   }
   reportPosition(getDeviceSettings());
-  return subscribeToDeviceSettings(['locationPermission', 'lat', 'lng', 'accuracyMeters'], reportPosition);
+  return subscribeToDeviceSettings(
+    ['locationPermission', 'hasGpsSignal', 'lat', 'lng', 'accuracyMeters'],
+    reportPosition,
+  );
 }
 
 export const fakeLocation = { getPermission, requestPermission, watchPosition };

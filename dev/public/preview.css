@@ -108,6 +108,7 @@ button:active,
 
 .option {
   position: relative;
+  padding-inline: 0;
 
   &:has(:focus-visible) {
     outline: auto;

@@ -11,7 +11,7 @@
     <form>
       <header>
         <h1>Windrow preview</h1>
-        <p>The phone app, with a simulated network and GPS. The terminal shows the dev logins.</p>
+        <p>Network and GPS are simulated. The terminal shows the dev logins.</p>
       </header>
       <fieldset>
         <legend>Network</legend>
@@ -27,6 +27,7 @@
       </fieldset>
       <fieldset>
         <legend>Position</legend>
+        <label class="switch">GPS signal <input type="checkbox" role="switch" name="hasGpsSignal" /></label>
         <div class="row">
           <label>Latitude <input type="number" name="lat" min="-90" max="90" step="any" required /></label>
           <label>Longitude <input type="number" name="lng" min="-180" max="180" step="any" required /></label>
