@@ -20,6 +20,8 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@fortawesome/react-native-fontawesome',
+  // Its worklets need the Babel plugin.
+  '@gorhom/bottom-sheet',
   '@shopify/flash-list',
   'flatbush',
   'flatqueue',

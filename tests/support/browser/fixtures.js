@@ -13,6 +13,7 @@ const CLIENTS = {
   office: { pagePath: '/office.html', viewport: { width: 1440, height: 900 } },
 };
 
+const FAILED_REQUEST_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
 const METRO_SOCKET_PATTERN = /\/(hot|message)\b/;
 
 async function createDeviceContext(browser, { client, settings }) {
@@ -24,6 +25,16 @@ async function createDeviceContext(browser, { client, settings }) {
   // Metro's sockets stay unconnected, so that saving a file does not reload a page under test.
   await context.routeWebSocket(METRO_SOCKET_PATTERN, () => {});
   return context;
+}
+
+/** React only logs an error that a boundary catches. Chromium also logs each failed request, which tests provoke. */
+function watchPageErrors(context, onError) {
+  context.on('weberror', (webError) => onError(webError.error().stack));
+  context.on('console', (message) => {
+    if (message.type() === 'error' && !FAILED_REQUEST_PATTERN.test(message.text())) {
+      onError(message.text());
+    }
+  });
 }
 
 export const test = baseTest.extend({
@@ -58,7 +69,7 @@ export const test = baseTest.extend({
 
   /**
    * Opens the app in a browser context of its own. `session` is "sample", "signedOut" or an account of seedCompany.
-   * An uncaught error in one of its pages fails the test.
+   * An uncaught or logged error in one of its pages fails the test.
    */
   openDevice: async ({ browser, t }, provide) => {
     const contexts = [];
@@ -67,7 +78,7 @@ export const test = baseTest.extend({
     await provide(async ({ session, client = 'phone', apiUrl = session.apiUrl, pageUrl, settings = {} }) => {
       const context = await createDeviceContext(browser, { client, settings });
       contexts.push(context);
-      context.on('weberror', (webError) => pageErrors.push(webError.error().stack));
+      watchPageErrors(context, (errorText) => pageErrors.push(errorText));
 
       const device = createDevice({ page: await context.newPage(), client, t });
       const query = new URLSearchParams(apiUrl && { apiUrl });
@@ -81,7 +92,7 @@ export const test = baseTest.extend({
     });
 
     await Promise.all(contexts.map((context) => context.close()));
-    expect(pageErrors, 'uncaught page errors').toEqual([]);
+    expect(pageErrors, 'page errors').toEqual([]);
   },
 });
 

@@ -36,7 +36,7 @@ export const sharedConfig = {
     timezoneId: 'Europe/Berlin',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromiumOnPath() },
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromiumOnPath(), args: ['--disable-gpu'] },
   },
   webServer: {
     command: 'npm run dev:app',
