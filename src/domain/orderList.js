@@ -15,11 +15,12 @@ function getSectionKey({ plannedDate, status: orderStatus }, today) {
   return plannedDate < today ? 'overdue' : 'upcoming';
 }
 
-// Sorting the distinct dates needs no comparator call per order, which is most of a sort's time on Hermes.
+// Without a JIT, a comparator and flatMap are slow per order. Sorting the distinct dates and concat avoid both.
 function sortByPlannedDate(orders, { isDescending }) {
   const ordersByDate = groupBy(orders, (order) => order.plannedDate ?? '');
   const dates = [...ordersByDate.keys()].sort();
-  return (isDescending ? dates.reverse() : dates).flatMap((date) => ordersByDate.get(date));
+  const groups = (isDescending ? dates.reverse() : dates).map((date) => ordersByDate.get(date));
+  return [].concat(...groups);
 }
 
 /** Returns the orders of customerId, or all orders if it is null, except those whose parents have not arrived. */

@@ -2,7 +2,7 @@ import { buildCustomer, buildOrder } from '@tests/support/factories';
 import { customer } from '@tests/support/recordingWorkspace';
 import { buildReviewRecords, mowing, mowingOrder } from '@tests/support/reviewWorkspace';
 
-import { buildOrderSections, countOrdersByStatus, selectOrders } from './orderList';
+import { buildOrderSections, countOrdersByStatus, selectMoveTargets, selectOrders } from './orderList';
 
 const TODAY = '2026-07-14';
 
@@ -17,6 +17,24 @@ describe('selectOrders', () => {
 
   test.each(['customers', 'taskTemplates'])('skips an order whose parent in %s has not arrived', (table) => {
     expect(selectOrders(buildReviewRecords({ [table]: [] }), null)).toEqual([]);
+  });
+});
+
+describe('selectMoveTargets', () => {
+  test('lists the orders of the same customer first', () => {
+    const otherCustomer = buildCustomer();
+    const otherOrder = buildOrder({ customerId: otherCustomer.id, taskTemplateId: mowing.id, plannedDate: TODAY });
+    const siblingOrder = buildOrder({ customerId: customer.id, taskTemplateId: mowing.id });
+    const records = buildReviewRecords({
+      customers: [customer, otherCustomer],
+      orders: [mowingOrder, otherOrder, siblingOrder],
+    });
+
+    expect(selectMoveTargets(records, mowingOrder)).toEqual([siblingOrder, otherOrder]);
+  });
+
+  test('leaves out an invoiced order', () => {
+    expect(selectMoveTargets(buildReviewRecords({ orderStatus: 'invoiced' }), buildOrder())).toEqual([]);
   });
 });
 

@@ -1,12 +1,12 @@
 import { AppError } from '@domain/AppError';
 import { canDeleteOrder, checkInvoiceable, getPreviousStatus, hasFixedAttributes } from '@domain/orderRules';
 import { calculateInvoiceAmount } from '@domain/orderTotals';
-import { checkOwner } from '@domain/permissions';
 import { parseAttributes } from '@domain/schemas/attributeSchemas';
 import { orderSchema } from '@domain/schemas/orderSchema';
 
 import { getExistingRecord } from './existingRecord';
 import { buildForwardSteps, buildOrderChange } from './orderChanges';
+import { createOwnerWrite } from './ownerWrite';
 
 const FIXED_ATTRIBUTE_NAMES = ['customerId', 'taskTemplateId'];
 
@@ -31,6 +31,8 @@ function buildInvoiceChange(records, { orderId, amount }) {
 }
 
 export function createOrderRepository({ replica, createId, getMembership }) {
+  const writeAsOwner = createOwnerWrite({ replica, getMembership });
+
   function advanceOrder(orderId, targetStatus) {
     return replica.write((records) => buildForwardSteps(getExistingRecord(records, 'orders', orderId), targetStatus));
   }
@@ -48,8 +50,7 @@ export function createOrderRepository({ replica, createId, getMembership }) {
     },
 
     updateOrder: (baseRecord, attributes) =>
-      replica.write((records) => {
-        checkOwner(getMembership());
+      writeAsOwner((records) => {
         const payload = parseAttributes(orderSchema, { ...baseRecord, ...attributes });
         checkFixedAttributes(records, baseRecord, payload);
         return [buildOrderChange(baseRecord.id, payload, baseRecord)];
@@ -64,23 +65,18 @@ export function createOrderRepository({ replica, createId, getMembership }) {
      * work accepted since then is not closed without an invoice.
      */
     markOrdersInvoiced: (invoices) =>
-      replica.write((records) => {
-        checkOwner(getMembership());
-        return invoices.map((invoice) => buildInvoiceChange(records, invoice));
-      }),
+      writeAsOwner((records) => invoices.map((invoice) => buildInvoiceChange(records, invoice))),
 
     /** Steps back from the status of baseRecord, so that a repeated call does not step twice. */
     stepOrderBack: (baseRecord) =>
-      replica.write((records) => {
-        checkOwner(getMembership());
+      writeAsOwner((records) => {
         const { id } = getExistingRecord(records, 'orders', baseRecord.id);
         const previousStatus = getPreviousStatus(baseRecord, getMembership());
         return previousStatus === null ? [] : [buildOrderChange(id, { status: previousStatus })];
       }),
 
     deleteOrder: (orderId) =>
-      replica.write((records) => {
-        checkOwner(getMembership());
+      writeAsOwner((records) => {
         if (!canDeleteOrder(records, getExistingRecord(records, 'orders', orderId))) {
           throw new AppError('orders:errors.notDeletable', `order id=${orderId} is not open or has work entries`);
         }

@@ -1,7 +1,6 @@
 import { AppError } from '@domain/AppError';
 import { freezeRates, getCurrentRates } from '@domain/frozenRates';
 import { checkNotInvoiced, hasReachedStatus } from '@domain/orderRules';
-import { checkOwner } from '@domain/permissions';
 import { getPricingLookups } from '@domain/pricing';
 import { parseAttributes } from '@domain/schemas/attributeSchemas';
 import { reviewNoteSchema } from '@domain/schemas/reviewNoteSchema';
@@ -10,6 +9,7 @@ import { toPayload } from '@sync/recordAttributes';
 
 import { getExistingRecord } from './existingRecord';
 import { buildForwardSteps, buildOrderChange } from './orderChanges';
+import { createOwnerWrite } from './ownerWrite';
 
 function buildReviewChange(baseRecord, payload) {
   return { table: 'workEntries', recordId: baseRecord.id, op: 'upsert', payload, baseRecord };
@@ -46,12 +46,7 @@ function buildFollowUpOrder(records, workEntry) {
 }
 
 export function createReviewRepository({ replica, createId, getMembership }) {
-  function writeAsOwner(buildChanges) {
-    return replica.write((records) => {
-      checkOwner(getMembership());
-      return buildChanges(records);
-    });
-  }
+  const writeAsOwner = createOwnerWrite({ replica, getMembership });
 
   return {
     /** Accepts all reviewedWorkEntries or none. Each is the record that the owner saw, and must still be current. */

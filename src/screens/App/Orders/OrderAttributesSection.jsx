@@ -8,6 +8,7 @@ import { Section } from '@components/molecules/Section';
 import { useFormatters } from '@context/FormattersContext';
 import { useIsOwner } from '@hooks/useMembership';
 import { useOpenScreen } from '@hooks/useOpenScreen';
+import { joinDetails } from '@i18n/joinDetails';
 
 export function OrderAttributesSection({ order, customer }) {
   const { t } = useTranslation('orders');
@@ -24,7 +25,7 @@ export function OrderAttributesSection({ order, customer }) {
     <Section title={t('detail.details')} action={isOwner ? editAction : undefined}>
       <ListRow
         title={customer.name}
-        subtitle={[customer.contactName, customer.town].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([customer.contactName, customer.town])}
         leading={<Avatar name={customer.name} />}
         onPress={() => openScreen('CustomerDetail', { customerId: customer.id })}
       />

@@ -9,6 +9,7 @@ import { LoadingState } from '@components/molecules/LoadingState';
 import { Screen } from '@components/organisms/Screen';
 import { useTheme } from '@context/ThemeContext';
 import { getPresetPeriod } from '@domain/reports/periods';
+import { useIsOwner } from '@hooks/useMembership';
 import { useNow } from '@hooks/useNow';
 import { useCompany } from '@hooks/useRecords';
 import { useSyncNow } from '@hooks/useSyncStatus';
@@ -18,12 +19,14 @@ import { PeriodRow } from './PeriodRow';
 import { PeriodSheet } from './PeriodSheet';
 import { REPORT_TYPES } from './reportTypes';
 import { useReport } from './useReport';
+import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
 import { SyncStatusPill } from '../shared/SyncStatusPill';
 
 export function ReportsScreen() {
   const { t } = useTranslation('reports');
   const { isWideLayout } = useTheme();
   const { seasonStartMonth } = useCompany();
+  const isOwner = useIsOwner();
   const now = useNow();
   const syncNow = useSyncNow();
   const [reportKey, setReportKey] = useState('billing');
@@ -32,6 +35,10 @@ export function ReportsScreen() {
   const { defaultPeriodKey, buildReport, ReportView } = REPORT_TYPES[reportKey];
   const period = periodsByReportKey[reportKey] ?? getPresetPeriod(defaultPeriodKey, now, seasonStartMonth);
   const report = useReport(buildReport, period);
+  if (!isOwner) {
+    return <OwnerOnlyScreen title={t('title')} />;
+  }
+
   const exportButton = (
     <ExportButton reportKey={reportKey} report={report} period={period} size={isWideLayout ? 'medium' : 'large'} />
   );

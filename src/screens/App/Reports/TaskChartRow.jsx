@@ -6,6 +6,7 @@ import { Row } from '@components/atoms/Row';
 import { AmountRow } from '@components/molecules/AmountRow';
 import { useFormatters } from '@context/FormattersContext';
 import { calculateMarginPercent } from '@domain/orderTotals';
+import { joinDetails } from '@i18n/joinDetails';
 
 import { getMarginColor } from '../shared/marginColor';
 
@@ -31,7 +32,7 @@ export function TaskChartRow({ row, maxAmount }) {
     <AmountRow accessible title={row.taskTemplate.name} amountText={formatMoney(row.revenue)}>
       <ProportionBar segments={buildSegments(row)} maxValue={maxAmount} />
       <Row isWrapping gap="none" justify="space-between">
-        <AppText variant="caption">{details.filter(Boolean).join(' · ')}</AppText>
+        <AppText variant="caption">{joinDetails(details)}</AppText>
         {row.margin && (
           <AppText variant="secondaryAmount" color={getMarginColor(row.margin)}>
             {marginPercent !== null && `${formatPercent(marginPercent)} · `}

@@ -8,6 +8,7 @@ import { PickerSheet } from '@components/organisms/PickerSheet';
 import { useFormatters } from '@context/FormattersContext';
 import { selectMoveTargets } from '@domain/orderList';
 import { useRecords } from '@hooks/useRecords';
+import { joinDetails } from '@i18n/joinDetails';
 
 import { useMoveWorkEntry } from './useMoveWorkEntry';
 
@@ -30,7 +31,7 @@ export function MoveEntrySheet({ workEntry, order, onClose }) {
       return {
         id,
         title: customerName,
-        subtitle: details.filter(Boolean).join(' · '),
+        subtitle: joinDetails(details),
         leading: <Avatar name={customerName} />,
       };
     }

@@ -5,6 +5,8 @@ import { LoadingState } from '@components/molecules/LoadingState';
 import { Screen } from '@components/organisms/Screen';
 import { useFormatters } from '@context/FormattersContext';
 import { hasOrderParents } from '@domain/orderRules';
+import { useIsOwner } from '@hooks/useMembership';
+import { getOrderDetails } from '@hooks/useOrderDetails';
 import { useAreWorkEntriesLoaded, useRecords } from '@hooks/useRecords';
 import { sizes } from '@themes/layout';
 
@@ -15,6 +17,8 @@ import { ReviewSummary } from './ReviewSummary';
 import { ReviewWarnings } from './ReviewWarnings';
 import { useReviewSequence } from './useReviewSequence';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
+import { PhotoSection } from '../shared/PhotoSection';
 import { PriceBreakdown } from '../shared/PriceBreakdown';
 import { useAuthorName } from '../shared/useAuthorName';
 import { WorkEntryStatusPill } from '../shared/WorkEntryStatusPill';
@@ -27,13 +31,17 @@ export function ReviewDetailScreen({ route }) {
   const { t } = useTranslation('review');
   const { formatRelativeDate } = useFormatters();
   const records = useRecords();
+  const isOwner = useIsOwner();
   const areWorkEntriesLoaded = useAreWorkEntriesLoaded();
   const getAuthorName = useAuthorName();
   const sequence = useReviewSequence(workEntryId);
   const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH;
   const workEntry = records.workEntries.get(workEntryId);
-  const order = records.orders.get(workEntry?.orderId);
+  const { order, title } = getOrderDetails(records, workEntry?.orderId);
 
+  if (!isOwner) {
+    return <OwnerOnlyScreen title={t('list.title')} />;
+  }
   if (!areWorkEntriesLoaded) {
     return (
       <Screen title={t('list.title')}>
@@ -51,7 +59,7 @@ export function ReviewDetailScreen({ route }) {
   return (
     <Screen
       key={workEntryId}
-      title={`${records.taskTemplates.get(order.taskTemplateId).name} · ${records.customers.get(order.customerId).name}`}
+      title={title}
       subtitle={t('detail.subtitle', { date: formatRelativeDate(workEntry.date), name: getAuthorName(workEntry) })}
       headerTrailing={buttons ? hasTwoColumns && buttons : <WorkEntryStatusPill workEntry={workEntry} />}
       footer={!hasTwoColumns && buttons}
@@ -60,6 +68,7 @@ export function ReviewDetailScreen({ route }) {
       <ReviewStatusNotices workEntry={workEntry} order={order} />
       <ReviewSummary workEntry={workEntry} hasTwoColumns={hasTwoColumns} />
       <PriceBreakdown workEntry={workEntry} />
+      <PhotoSection workEntry={workEntry} isReadOnly />
       <ReviewSecondaryActions workEntry={workEntry} order={order} onReturned={sequence.openNextWorkEntry} />
     </Screen>
   );

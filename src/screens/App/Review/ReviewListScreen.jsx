@@ -13,12 +13,14 @@ import {
   selectSubmittedWorkEntries,
   selectWorkEntriesWithoutWarnings,
 } from '@domain/reviewInbox';
+import { useIsOwner } from '@hooks/useMembership';
 import { useOpenScreen } from '@hooks/useOpenScreen';
 import { useAreWorkEntriesLoaded, useRecords } from '@hooks/useRecords';
 import { useSyncNow } from '@hooks/useSyncStatus';
 
 import { AcceptAllButton } from './AcceptAllButton';
 import { ReviewRow } from './ReviewRow';
+import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
 import { TabScreen } from '../shared/TabScreen';
 
 /** Beside the list pane, opens workEntryId whenever nothing else is open there. */
@@ -33,6 +35,7 @@ function useDefaultDetail(listPane, workEntryId) {
 export function ReviewListScreen() {
   const { t } = useTranslation('review');
   const records = useRecords();
+  const isOwner = useIsOwner();
   const areWorkEntriesLoaded = useAreWorkEntriesLoaded();
   const openScreen = useOpenScreen();
   const syncNow = useSyncNow();
@@ -47,6 +50,10 @@ export function ReviewListScreen() {
     [isInbox, workEntries, t],
   );
   useDefaultDetail(listPane, workEntries[0]?.id);
+
+  if (!isOwner) {
+    return <OwnerOnlyScreen title={t('list.title')} />;
+  }
 
   const options = [
     { value: 'submitted', label: t('list.submitted', { count: submittedWorkEntries.length }) },

@@ -11,6 +11,8 @@ import { useFormatters } from '@context/FormattersContext';
 import { calculateTotals } from '@domain/pricing';
 import { getWarningsByWorkEntryId } from '@domain/reviewInbox';
 import { useNow } from '@hooks/useNow';
+import { getOrderDetails } from '@hooks/useOrderDetails';
+import { joinDetails } from '@i18n/joinDetails';
 import { spacing } from '@themes/layout';
 
 import { useAuthorName } from '../shared/useAuthorName';
@@ -20,14 +22,14 @@ export function ReviewRow({ records, workEntry, isSelected, onPress }) {
   const { formatMoney, formatRelativeDate, formatTimeAgo } = useFormatters();
   const now = useNow();
   const getAuthorName = useAuthorName();
-  const order = records.orders.get(workEntry.orderId);
+  const { customer, taskTemplate } = getOrderDetails(records, workEntry.orderId);
   const [warning, ...otherWarnings] = getWarningsByWorkEntryId(records).get(workEntry.id) ?? [];
   const timeText =
     workEntry.status === 'submitted' ? formatTimeAgo(workEntry.updatedAt, now) : formatRelativeDate(workEntry.date);
 
   return (
     <AmountRow
-      title={records.customers.get(order.customerId).name}
+      title={customer.name}
       amountText={formatMoney(calculateTotals(records, [workEntry]).revenue)}
       leading={
         <FieldThumbnail
@@ -40,7 +42,7 @@ export function ReviewRow({ records, workEntry, isSelected, onPress }) {
       onPress={onPress}
     >
       <AppText variant="secondary" numberOfLines={2}>
-        {[records.taskTemplates.get(order.taskTemplateId).name, getAuthorName(workEntry), timeText].join(' · ')}
+        {joinDetails([taskTemplate.name, getAuthorName(workEntry), timeText])}
       </AppText>
       {warning && (
         <Row gap="xs" isWrapping style={{ marginTop: spacing.xs }}>

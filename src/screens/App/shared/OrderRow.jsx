@@ -5,6 +5,7 @@ import { useFormatters } from '@context/FormattersContext';
 import { getCountedWorkEntries } from '@domain/orderTotals';
 import { sumAreas } from '@domain/workedArea';
 import { useRecords } from '@hooks/useRecords';
+import { joinDetails } from '@i18n/joinDetails';
 
 import { OrderAmounts } from './OrderAmounts';
 import { styles } from './OrderRow.styles';
@@ -28,7 +29,7 @@ export function OrderRow({ order, isCustomerHidden = false, ...rowProps }) {
       <Row isWrapping style={styles.details}>
         <OrderStatusPill status={order.status} />
         <AppText variant="secondary" numberOfLines={2}>
-          {details.filter(Boolean).join(' · ')}
+          {joinDetails(details)}
         </AppText>
       </Row>
     </ListRow>
