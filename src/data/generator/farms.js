@@ -8,7 +8,7 @@ import { FIELD_NAMES, FIRST_NAMES, LAST_NAMES, STREET_NAMES } from './nameLists'
 import { generateParcels } from './parcels';
 import { getVertexMean, interpolatePoint } from './planarPolygons';
 
-/** @typedef {{ customer: object, fields: object[] }} Farm */
+/** @typedef {{ customer: object, fields: object[], farmType: string, isRegular: boolean }} Farm */
 
 // The German regulator reserves 0171 39200 00 to 99 for fiction.
 const PHONE_PREFIX = '+49 171 3920 0';
@@ -24,6 +24,11 @@ const TOWNS = [
   { name: 'Eichenfeld', postcode: '31004', offset: [2300, -3500], fieldCounts: [9, 4, 2, 4, 2, 2] },
   { name: 'Weiher', postcode: '31005', offset: [-3100, -4700], fieldCounts: [2, 3, 1, 3, 3, 3] },
 ];
+
+const FARM_TYPES = ['dairy', 'arable', 'mixed'];
+
+/** The first customer of each town is a regular one. These types suit their names. */
+const REGULAR_FARM_TYPES = ['dairy', 'dairy', 'dairy', 'arable', 'arable'];
 
 /** Converts meters east and north of SAMPLE_POSITION to a GeoJSON vertex. */
 export function convertOffsetToVertex([east, north]) {
@@ -85,7 +90,13 @@ function buildTownFarms(context, { town, townIndex, land, customerNames }) {
       yardOffset: fieldCount > 0 ? yardOffset : null,
     });
     const fields = unassignedFields.splice(0, fieldCount);
-    return { customer, fields: fields.map((attributes) => buildRecord({ customerId: customer.id, ...attributes })) };
+    const isRegular = index === 0;
+    return {
+      customer,
+      fields: fields.map((attributes) => buildRecord({ customerId: customer.id, ...attributes })),
+      farmType: isRegular ? REGULAR_FARM_TYPES[townIndex] : FARM_TYPES[index % FARM_TYPES.length],
+      isRegular,
+    };
   });
 }
 

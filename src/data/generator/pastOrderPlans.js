@@ -6,19 +6,20 @@ import { TASKS } from './masterDataCatalogue';
 const LAST_DAY_OFFSET = -7;
 const INVOICED_DAY_OFFSET = -30;
 const DAYS_PER_YEAR = 365;
+const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 const MAX_FIELD_COUNT = 2;
 const AUTHORS = ['worker', 'worker', 'secondWorker', 'secondWorker', 'owner'];
 
-/** What a dairy, an arable and a mixed farm order, most usual first. A farm with more fields orders more of them. */
-const TASKS_BY_FARM_TYPE = [
-  ['baling', 'slurry', 'silage', 'hedgeCutting', 'mowing', 'threshing', 'liming'],
-  ['threshing', 'sowing', 'ploughing', 'transport', 'liming', 'slurry', 'hedgeCutting'],
-  ['mowing', 'mulching', 'ploughing', 'hedgeCutting', 'silage', 'transport', 'sowing'],
-];
+/** What each type of farm orders, most usual first. */
+const TASKS_BY_FARM_TYPE = {
+  dairy: ['baling', 'slurry', 'silage', 'mowing', 'hedgeCutting', 'mulching', 'liming'],
+  arable: ['threshing', 'sowing', 'ploughing', 'transport', 'liming', 'slurry', 'mowing'],
+  mixed: ['mowing', 'mulching', 'ploughing', 'hedgeCutting', 'silage', 'transport', 'sowing'],
+};
 
-/** Returns the offset from now of the latest past occurrence of a random day in the task's months. */
-function pickDayOffset({ now, random }, task) {
-  const date = new Date(now.getFullYear(), random.pickItem(TASKS[task].months) - 1, random.getInteger(3, 22));
+/** Returns the offset from now of the latest past occurrence of a random day of month. */
+function pickDayOffset({ now, random }, month) {
+  const date = new Date(now.getFullYear(), month - 1, random.getInteger(3, 22));
   let dayOffset = differenceInCalendarDays(date, now);
   while (dayOffset > LAST_DAY_OFFSET) {
     dayOffset -= DAYS_PER_YEAR;
@@ -26,9 +27,21 @@ function pickDayOffset({ now, random }, task) {
   return dayOffset;
 }
 
-function generateOrderPlan(context, farm, task) {
+/** Returns `{ task, month }` pairs: one a month for a regular customer, and one per field for any other. */
+function pickTasks(random, { farmType, isRegular, fields }) {
+  const tasks = TASKS_BY_FARM_TYPE[farmType];
+  if (!isRegular) {
+    return tasks.slice(0, fields.length).map((task) => ({ task, month: random.pickItem(TASKS[task].months) }));
+  }
+  return MONTHS.map((month) => ({
+    task: random.pickItem(tasks.filter((task) => TASKS[task].months.includes(month))),
+    month,
+  }));
+}
+
+function generateOrderPlan(context, farm, { task, month }) {
   const { random } = context;
-  const dayOffset = pickDayOffset(context, task);
+  const dayOffset = pickDayOffset(context, month);
   const fieldCount = random.getInteger(1, Math.min(MAX_FIELD_COUNT, farm.fields.length));
   const author = random.pickItem(AUTHORS);
   return {
@@ -52,10 +65,7 @@ function generateOrderPlan(context, farm, task) {
  * @returns {import('./orders').OrderPlan[]}
  */
 export function generatePastOrderPlans(context, farms) {
-  return farms
-    .filter((farm) => farm.fields.length > 0)
-    .flatMap((farm, index) => {
-      const tasks = TASKS_BY_FARM_TYPE[index % TASKS_BY_FARM_TYPE.length].slice(0, farm.fields.length + 1);
-      return tasks.map((task) => generateOrderPlan(context, farm, task));
-    });
+  return farms.flatMap((farm) =>
+    pickTasks(context.random, farm).map((taskAndMonth) => generateOrderPlan(context, farm, taskAndMonth)),
+  );
 }
