@@ -1,11 +1,12 @@
 import memoize from 'memoize-one';
 
+import { compareStrings, findByIds } from './collections';
 import { getOrdersByCustomerId } from './recordIndexes';
 
-/** Returns the Set of ids of the templates that a customer has orders of, and of those that they were copied from. */
-export function collectTaskTemplateIds({ orders, taskTemplates }, customerId) {
+/** Returns the Set of ids of the templates of orders, and of the templates that those were copied from. */
+function collectTaskTemplateIds(orders, taskTemplates) {
   const taskTemplateIds = new Set();
-  for (const order of getOrdersByCustomerId(orders).get(customerId) ?? []) {
+  for (const order of orders) {
     let taskTemplateId = order.taskTemplateId;
     while (taskTemplateId && !taskTemplateIds.has(taskTemplateId)) {
       taskTemplateIds.add(taskTemplateId);
@@ -15,13 +16,21 @@ export function collectTaskTemplateIds({ orders, taskTemplates }, customerId) {
   return taskTemplateIds;
 }
 
-/** Returns a Map from the id of each customer with an order to its collectTaskTemplateIds. */
+/** Returns a Map from the id of each customer with an order to the Set of template ids that it matches. */
 export const getTaskTemplateIdsByCustomerId = memoize(
   (orders, taskTemplates) =>
     new Map(
-      Array.from(getOrdersByCustomerId(orders).keys(), (customerId) => [
+      Array.from(getOrdersByCustomerId(orders), ([customerId, customerOrders]) => [
         customerId,
-        collectTaskTemplateIds({ orders, taskTemplates }, customerId),
+        collectTaskTemplateIds(customerOrders, taskTemplates),
       ]),
     ),
 );
+
+/** Returns the task templates that a customer matches, those of its latest planned orders first. */
+export function listCustomerTaskTemplates({ orders, taskTemplates }, customerId) {
+  const sortedOrders = [...(getOrdersByCustomerId(orders).get(customerId) ?? [])].sort((first, second) =>
+    compareStrings(second.plannedDate ?? '', first.plannedDate ?? ''),
+  );
+  return findByIds(taskTemplates, [...collectTaskTemplateIds(sortedOrders, taskTemplates)]);
+}

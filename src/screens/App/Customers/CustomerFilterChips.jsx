@@ -6,17 +6,18 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@components/atoms/Chip';
 import { IconButton } from '@components/atoms/IconButton';
-import { Row } from '@components/atoms/Row';
-import { useFormatters } from '@context/FormattersContext';
+import { ChipBar } from '@components/molecules/ChipBar';
+import { useLengthFormatter } from '@i18n/useLengthFormatter';
 import { useStyles } from '@context/ThemeContext';
 import { findByIds } from '@domain/collections';
+import { METERS_PER_KILOMETER } from '@domain/radius';
 
 import { createStyles } from './CustomerFilterChips.styles';
 
 /** A removable chip per active filter, and a shortcut for each kind of filter that is not set. */
 export function CustomerFilterChips({ filterState, onOpenSheet }) {
   const { t } = useTranslation('customers');
-  const { formatNumber } = useFormatters();
+  const formatLength = useLengthFormatter();
   const styles = useStyles(createStyles);
   const { records, filters, positionState, changeFilters, toggleTaskTemplate, enableRadius } = filterState;
   const { taskTemplateIds, town, radiusKm, isArchived } = filters;
@@ -36,7 +37,7 @@ export function CustomerFilterChips({ filterState, onOpenSheet }) {
   }
 
   return (
-    <Row isWrapping>
+    <ChipBar>
       <IconButton
         isRound
         icon={faSliders}
@@ -54,12 +55,14 @@ export function CustomerFilterChips({ filterState, onOpenSheet }) {
       )}
       {town !== null && renderActiveChip('town', town, () => changeFilters({ town: null }))}
       {radiusKm !== null &&
-        renderActiveChip('radius', t('filters.withinRadius', { kilometers: formatNumber(radiusKm, 1) }), () =>
-          changeFilters({ radiusKm: null }),
+        renderActiveChip(
+          'radius',
+          t('filters.withinRadius', { radius: formatLength(radiusKm * METERS_PER_KILOMETER) }),
+          () => changeFilters({ radiusKm: null }),
         )}
       {!isArchived && isNearMeOffered && (
         <Chip label={t('filters.nearMe')} icon={faLocationArrow} onPress={enableRadius} />
       )}
-    </Row>
+    </ChipBar>
   );
 }

@@ -15,7 +15,12 @@ export function CustomerFilterSheet({ filterState, onClose }) {
   const { records, filters, context, list, toggleTaskTemplate, clearFilters } = filterState;
 
   return (
-    <Sheet title={t('filters.title')} action={{ label: t('filters.reset'), onPress: clearFilters }} onClose={onClose}>
+    <Sheet
+      title={t('filters.title')}
+      action={{ label: t('filters.reset'), onPress: clearFilters }}
+      footer={<Button label={t('filters.show', { count: list.customers.length })} onPress={onClose} />}
+      onClose={onClose}
+    >
       <Column>
         <SectionHeader title={t('filters.activity')} />
         <FilterOptionChips
@@ -30,7 +35,6 @@ export function CustomerFilterSheet({ filterState, onClose }) {
         <SectionHeader title={t('filters.location')} />
         <LocationFilter filterState={filterState} />
       </Column>
-      <Button label={t('filters.show', { count: list.customers.length })} onPress={onClose} />
     </Sheet>
   );
 }

@@ -5,11 +5,10 @@ import { Column } from '@components/atoms/Column';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { hasActiveFilters } from '@domain/customerFilters';
 
-import { CustomerFilterChips } from './CustomerFilterChips';
 import { styles } from './CustomerListHeader.styles';
 import { PositionNotice } from '../shared/PositionNotice';
 
-export function CustomerListHeader({ filterState, onOpenSheet }) {
+export function CustomerListHeader({ filterState }) {
   const { t } = useTranslation('customers');
   const { filters, list, positionState, clearFilters } = filterState;
   const matchCount = list.customers.length;
@@ -17,7 +16,6 @@ export function CustomerListHeader({ filterState, onOpenSheet }) {
 
   return (
     <>
-      <CustomerFilterChips filterState={filterState} onOpenSheet={onOpenSheet} />
       {filters.radiusKm !== null && (
         <PositionNotice positionState={positionState} purpose={t('filters.positionPurpose')} />
       )}

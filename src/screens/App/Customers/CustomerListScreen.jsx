@@ -8,6 +8,7 @@ import { useIsOwner } from '@hooks/useMembership';
 import { useDetailRoute, useOpenScreen } from '@hooks/useOpenScreen';
 import { useSyncNow } from '@hooks/useSyncStatus';
 
+import { CustomerFilterChips } from './CustomerFilterChips';
 import { CustomerFilterSheet } from './CustomerFilterSheet';
 import { CustomerListFooter } from './CustomerListFooter';
 import { CustomerListHeader } from './CustomerListHeader';
@@ -54,10 +55,11 @@ export function CustomerListScreen() {
         />
       }
     >
+      <CustomerFilterChips filterState={filterState} onOpenSheet={() => setIsSheetOpen(true)} />
       <CardList
         ref={listRef}
         sections={sections}
-        header={<CustomerListHeader filterState={filterState} onOpenSheet={() => setIsSheetOpen(true)} />}
+        header={<CustomerListHeader filterState={filterState} />}
         footer={<CustomerListFooter filterState={filterState} />}
         emptyState={<NoMatchingCustomersState filterState={filterState} />}
         renderItem={(customer) => (

@@ -9,6 +9,7 @@ import { ListRow } from '@components/molecules/ListRow';
 import { useFormatters } from '@context/FormattersContext';
 import { calculateCustomerDistance } from '@domain/customerDistances';
 import { getCustomerStatusById } from '@domain/customerStatus';
+import { listCustomerTaskTemplates } from '@domain/customerTaskTemplates';
 import { getFieldsByCustomerId } from '@domain/recordIndexes';
 
 import { TaskTemplatePills } from './TaskTemplatePills';
@@ -28,6 +29,7 @@ export function CustomerRow({ customer, records, position, highlightedTemplateId
     <ListRow
       title={customer.name}
       leading={<Avatar name={customer.name} tone={STATUS_TONES[customerStatus]} />}
+      hasChevron={false}
       {...rowProps}
     >
       <Row justify="space-between">
@@ -43,7 +45,10 @@ export function CustomerRow({ customer, records, position, highlightedTemplateId
           </Row>
         )}
       </Row>
-      <TaskTemplatePills records={records} customerId={customer.id} highlightedIds={highlightedTemplateIds} />
+      <TaskTemplatePills
+        taskTemplates={listCustomerTaskTemplates(records, customer.id)}
+        highlightedIds={highlightedTemplateIds}
+      />
     </ListRow>
   );
 }

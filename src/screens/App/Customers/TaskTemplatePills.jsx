@@ -1,33 +1,28 @@
+import { useWindowDimensions } from 'react-native';
+
 import { Pill } from '@components/atoms/Pill';
 import { Row } from '@components/atoms/Row';
-import { useFormatters } from '@context/FormattersContext';
-import { findByIds, sortByName } from '@domain/collections';
-import { collectTaskTemplateIds } from '@domain/customerTaskTemplates';
 
 import { styles } from './TaskTemplatePills.styles';
 
-const MAX_PILL_COUNT = 2;
+const MIN_WIDTH_FOR_TWO_PILLS = 360;
 
 /** One line of a customer's activities, with those in highlightedIds first. */
-export function TaskTemplatePills({ records, customerId, highlightedIds }) {
-  const { locale } = useFormatters();
-  const isHighlighted = ({ id }) => highlightedIds.includes(id);
-  const taskTemplates = findByIds(records.taskTemplates, [...collectTaskTemplateIds(records, customerId)]);
-  const sortedTemplates = [
-    ...sortByName(taskTemplates.filter(isHighlighted), locale),
-    ...sortByName(
-      taskTemplates.filter((taskTemplate) => !isHighlighted(taskTemplate)),
-      locale,
-    ),
-  ];
-  const hiddenCount = taskTemplates.length - MAX_PILL_COUNT;
+export function TaskTemplatePills({ taskTemplates, highlightedIds }) {
+  const { width, fontScale } = useWindowDimensions();
   if (taskTemplates.length === 0) {
     return null;
   }
 
+  const isHighlighted = ({ id }) => highlightedIds.includes(id);
+  const maxPillCount = width / fontScale >= MIN_WIDTH_FOR_TWO_PILLS ? 2 : 1;
+  const otherTemplates = taskTemplates.filter((taskTemplate) => !isHighlighted(taskTemplate));
+  const visibleTemplates = [...taskTemplates.filter(isHighlighted), ...otherTemplates].slice(0, maxPillCount);
+  const hiddenCount = taskTemplates.length - visibleTemplates.length;
+
   return (
     <Row gap="xs" style={styles.row}>
-      {sortedTemplates.slice(0, MAX_PILL_COUNT).map((taskTemplate, index) => (
+      {visibleTemplates.map((taskTemplate, index) => (
         // An index key lets FlashList reuse the pill when it recycles the row.
         <Pill
           key={index}
