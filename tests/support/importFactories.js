@@ -1,15 +1,13 @@
-import { SQUARE_CORNERS } from './factories';
+import { buildPolygon, buildSquareRing } from './fieldGeometry';
 
 /** Returns a sheet as the server does. Each of lines holds the cells of one row, separated by semicolons. */
 export function buildSheet(lines, name = 'Customers') {
   return { name, rows: lines.map((line) => (line === '' ? [] : line.split(';'))) };
 }
 
-/** Returns the 1 ha square, moved east by eastMeters. */
+/** Returns a square of 1 ha, eastMeters from corner A. */
 export function buildSquareBoundary(eastMeters = 0) {
-  const lngOffset = ((SQUARE_CORNERS[1][0] - SQUARE_CORNERS[0][0]) * eastMeters) / 100;
-  const ring = [...SQUARE_CORNERS, SQUARE_CORNERS[0]].map(([lng, lat]) => [lng + lngOffset, lat]);
-  return { type: 'Polygon', coordinates: [ring] };
+  return buildPolygon(buildSquareRing({ east: eastMeters }));
 }
 
 /** Returns a layer as the server does. By default its features are neighbouring squares without attributes. */
@@ -21,4 +19,10 @@ export function buildLayer(featureOverrides, name = 'Fields') {
     ...overrides,
   }));
   return { name, features };
+}
+
+/** Returns a GeoJSON document. Each of fields has a `boundary`; its other attributes become the properties. */
+export function buildGeoJsonText(fields) {
+  const features = fields.map(({ boundary, ...properties }) => ({ type: 'Feature', properties, geometry: boundary }));
+  return JSON.stringify({ type: 'FeatureCollection', features });
 }

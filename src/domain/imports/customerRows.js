@@ -1,9 +1,9 @@
 import { ValidationError } from 'yup';
 
 import { groupBy } from '../collections';
-import { customerSchema } from '../schemas/customerSchema';
 import { buildTextKey } from './columnMatching';
 import { addNotice, createImportRow, markDuplicates, readCell } from './importRows';
+import { customerSchema } from '../schemas/customerSchema';
 
 const POSTCODE_AND_TOWN_PATTERN = /^((?:[A-Z]{1,2}-)?\d{4,5}) (.+)$/;
 

@@ -1,6 +1,6 @@
 import memoize from 'memoize-one';
 
-import { findBoundaryError } from '../boundaries';
+import { findAreaError } from '../boundaries';
 import { groupBy } from '../collections';
 import { calculateBoundaryAttributes } from '../geometry';
 import { FIELD_KEYWORDS } from './columnKeywords';
@@ -42,10 +42,14 @@ function findCustomerColumn(headers, rows, customersById) {
   return columnIndex === -1 ? null : columnIndex;
 }
 
-/** Returns the attributes that follow from the boundary of feature, or the notice code that refuses it. */
+/** Returns the attributes that follow from a feature's boundary, and the notice code that refuses it, if any. */
 function measureFeature({ boundary, error }) {
-  const errorCode = error ? NOTICE_CODES_BY_SERVER_CODE[error.code] : findBoundaryError(boundary);
-  return { errorCode, boundaryAttributes: errorCode ? { boundary: null } : calculateBoundaryAttributes(boundary) };
+  if (error) {
+    return { boundaryAttributes: { boundary: null }, errorCode: NOTICE_CODES_BY_SERVER_CODE[error.code] };
+  }
+  // The server has checked the topology, but it calculates no areas.
+  const boundaryAttributes = calculateBoundaryAttributes(boundary);
+  return { boundaryAttributes, errorCode: findAreaError(Number(boundaryAttributes.areaHa)) };
 }
 
 /**

@@ -30,7 +30,7 @@ function createFieldMatchFinder(fields) {
     );
 }
 
-function buildSourceRows(source, formatDefaultName) {
+function buildSourceRows(source, defaultName) {
   const occurrenceCounts = new Map();
 
   // The parts of a multi-part field share a name: they become "Mill Field" and "Mill Field (2)".
@@ -43,7 +43,7 @@ function buildSourceRows(source, formatDefaultName) {
 
   return source.rows.map((sourceRow) => {
     const customerText = readCell(sourceRow, source.columns.customer);
-    const baseName = readCell(sourceRow, source.columns.name) || formatDefaultName(sourceRow.rowNumber);
+    const baseName = readCell(sourceRow, source.columns.name) || `${defaultName} ${sourceRow.rowNumber}`;
     const name = numberRepeatedName(baseName, customerText);
     const row = { ...createImportRow(source, sourceRow, { name, ...sourceRow.boundaryAttributes }), customerText };
     const errorCode = sourceRow.errorCode ?? (name.length > MAX_NAME_LENGTH ? 'longName' : null);
@@ -55,12 +55,10 @@ function buildSourceRows(source, formatDefaultName) {
  * Returns the preview rows of the selected sources. They have a `customerText`, and no customer before assignCustomers.
  *
  * @param {import('./importRows').Source[]} sources
- * @param {{ fieldsById: import('../tables').Records['fields'], formatDefaultName: (number) => string }} context
+ * @param {{ fieldsById: import('../tables').Records['fields'], defaultName: string }} context
  */
-export function buildFieldRows(sources, { fieldsById, formatDefaultName }) {
-  const rows = sources
-    .filter((source) => source.isSelected)
-    .flatMap((source) => buildSourceRows(source, formatDefaultName));
+export function buildFieldRows(sources, { fieldsById, defaultName }) {
+  const rows = sources.filter((source) => source.isSelected).flatMap((source) => buildSourceRows(source, defaultName));
   return markDuplicates(rows, [...fieldsById.values()], createFieldMatchFinder);
 }
 

@@ -15,7 +15,7 @@ function buildRows(layers, { fields = [], customers = [oilMill, estate], ...choi
   const sources = buildFieldSources(layers, { customersById, layerNameHeader: 'Layer name' });
   const rows = buildFieldRows(sources, {
     fieldsById: indexById(fields),
-    formatDefaultName: (rowNumber) => `Field ${rowNumber}`,
+    defaultName: 'Field',
   });
   return assignCustomers(rows, { customersById, customerIdsByRowId: {}, defaultCustomerId: null, ...choices });
 }

@@ -79,16 +79,14 @@ export function markDuplicates(rows, records, createMatchFinder) {
   });
 }
 
-export function isSelectable(row) {
-  return row.status === 'ready' || row.status === 'unassigned';
-}
-
 /** Returns the rows of each filter of the preview. `selected` holds the rows that an import saves. */
 export function groupRows(rows, deselectedRowIds) {
+  const readyRows = rows.filter((row) => row.status === 'ready');
   return {
     all: rows,
-    selected: rows.filter((row) => row.status === 'ready' && !deselectedRowIds.has(row.id)),
-    problems: rows.filter((row) => row.notice !== null && row.status !== 'duplicate'),
+    ready: readyRows,
+    selected: readyRows.filter((row) => !deselectedRowIds.has(row.id)),
+    problems: rows.filter((row) => (row.status === 'ready' ? row.notice !== null : row.status !== 'duplicate')),
     duplicates: rows.filter((row) => row.status === 'duplicate'),
   };
 }

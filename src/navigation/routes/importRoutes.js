@@ -1,1 +1,3 @@
-export const importRoutes = {};
+import { ImportScreen } from '@screens/App/Import/ImportScreen';
+
+export const importRoutes = { Import: ImportScreen };

@@ -1,7 +1,7 @@
 /** Opens the Import screen from the More tab, for "customers" or "fields". */
 export async function openImport(device, t, kind) {
   await device.openTab('more');
-  await device.page.getByRole('button', { name: t('more:menu.Import') }).click();
+  await device.page.getByRole('button', { name: t('more:links.Import') }).click();
   await selectImportKind(device, t, kind);
 }
 
