@@ -45,7 +45,7 @@ export function createSyncQueueRepository({ replica, createId }) {
     return replica.runUserTransaction(({ syncItems, records }) => {
       const syncItem = getBlockedItem(syncItems, syncItemId);
       if (shouldDiscard || listChildItems(syncItems, syncItem).length === 0) {
-        return discardWithChildren(syncItems, syncItem);
+        return discardWithChildren(syncItems, syncItem, createId);
       }
       if (newParentId === syncItem.recordId || !records[syncItem.table].has(newParentId)) {
         const message = `sync item id=${syncItemId} has children, and newParentId=${newParentId} cannot take them`;
@@ -57,7 +57,7 @@ export function createSyncQueueRepository({ replica, createId }) {
 
   /**
    * @param {import('@sync/conflicts').Conflict} conflict The description that the user saw.
-   * @param {import('@sync/conflicts').Resolution} resolution
+   * @param {import('@sync/merge').Resolution} resolution
    */
   function resolveConflict(conflict, resolution) {
     return replica.runUserTransaction(({ syncItems, records }) => {
@@ -67,7 +67,7 @@ export function createSyncQueueRepository({ replica, createId }) {
       }
       const resolvedItem = applyResolution(conflict, resolution);
       if (resolvedItem === null) {
-        return { removedItems: [syncItem] };
+        return discardWithChildren(syncItems, syncItem, createId);
       }
       const isAcceptance = syncItem.kind === 'accept';
       const savedItem = isAcceptance ? refreezeRates(resolvedItem, conflict.theirRecord, records) : resolvedItem;

@@ -51,6 +51,22 @@ describe('discardItem', () => {
     expect(ownerDevice.getRecord('customers', customer.id)).toEqual(customer);
   });
 
+  test('sends a later edit of the discarded value without a conflict', async () => {
+    const { server, ownerDevice, customer } = await createSyncFixture();
+    server.rejectItems(({ payload }) => payload.phone === '200' && 'invalid_item');
+    server.stubRoute('POST /sync/push', async (request, respond) => {
+      await ownerDevice.upsert('customers', customer.id, { phone: '300' });
+      return respond(request);
+    });
+    await ownerDevice.upsert('customers', customer.id, { phone: '200' });
+    await ownerDevice.sync();
+
+    await ownerDevice.syncQueueRepository.discardItem(ownerDevice.getSyncItems()[0].id);
+    await ownerDevice.sync();
+
+    expect(server.getRecord(customer.id).phone).toBe('300');
+  });
+
   test('refuses a pending item', async () => {
     const { discardItem, childItem } = await createFixtureWithFailedCreate();
 

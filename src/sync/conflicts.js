@@ -5,8 +5,7 @@ import { isCreate, isLockedByAcceptance } from './syncItems';
 
 /**
  * @typedef {import('./merge').Difference} Difference
- * @typedef {import('./merge').Side} Side
- * @typedef {Side | Record<string, Side>} Resolution One side for everything, or a side for each key of `differences`.
+ * @typedef {import('./merge').Resolution} Resolution
  *
  * @typedef {object} Conflict
  * @property {'both_edited' | 'they_deleted' | 'i_deleted' | 'acceptance_outdated' | 'lost_to_acceptance'} type
@@ -75,16 +74,14 @@ export function describeConflict(syncItem, theirRecord) {
  * @param {Conflict} conflict
  * @param {Resolution} resolution
  */
-export function applyResolution({ type, syncItem, theirRecord, differences }, resolution) {
+export function applyResolution({ type, syncItem, theirRecord }, resolution) {
   if (type !== 'both_edited' && resolution === 'theirs') {
     return null;
   }
   if (type === 'i_deleted' || type === 'acceptance_outdated') {
     return { ...syncItem, baseValues: toPayload(theirRecord) };
   }
-  const sidesByKey =
-    typeof resolution === 'string' ? Object.fromEntries(differences.map(({ key }) => [key, resolution])) : resolution;
-  const patch = createPatch(syncItem.table, theirRecord, mergePatch(theirRecord, syncItem, sidesByKey).values);
+  const patch = createPatch(syncItem.table, theirRecord, mergePatch(theirRecord, syncItem, resolution).values);
   if (type === 'both_edited' && isEmptyPatch(patch)) {
     return null;
   }

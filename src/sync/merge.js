@@ -2,6 +2,7 @@ import { getElementId, hasEqualValues, isEqualElement, pickValues } from './attr
 
 /**
  * @typedef {'mine' | 'theirs'} Side
+ * @typedef {Side | Record<string, Side>} Resolution The side that wins every conflict, or a side by Difference key.
  *
  * @typedef {object} Difference A merge unit in which mine and theirs differ.
  * @property {string} key Unique within the record: `phone`, `timeLines.<id>` or `timeLines.<id>.times`.
@@ -81,18 +82,19 @@ function mergeList(listName, sides, resolveDifference) {
 }
 
 /**
- * Merges the attributes of `mine` three ways. A conflict takes the side that sidesByKey names, by default mine.
+ * Merges the attributes of `mine` three ways. A conflict that resolution does not name goes to mine.
  *
  * @param {string} table
  * @param {{ base: object, mine: object, theirs: object }} sides
- * @param {Record<string, Side>} [sidesByKey]
+ * @param {Resolution} [resolution]
  * @returns {{ values: object, differences: Difference[] }}
  */
-export function mergeValues(table, sides, sidesByKey = {}) {
+export function mergeValues(table, sides, resolution = 'mine') {
+  const getWinningSide = ({ key }) => (typeof resolution === 'string' ? resolution : (resolution[key] ?? 'mine'));
   const differences = [];
   const values = mergeAttributes({ table }, sides, (difference) => {
     differences.push(difference);
-    return isConflicting(difference) ? (sidesByKey[difference.key] ?? 'mine') : difference.changedBy;
+    return isConflicting(difference) ? getWinningSide(difference) : difference.changedBy;
   });
   return { values, differences };
 }

@@ -2,9 +2,9 @@ import { buildField, buildQuantityLine, buildTimeLine } from '@tests/support/fac
 
 import { isConflicting, mergeValues } from './merge';
 
-function mergeChanges(table, base, { mine, theirs, sidesByKey }) {
+function mergeChanges(table, base, { mine, theirs, resolution }) {
   const sides = { base, mine: { ...base, ...mine }, theirs: { ...base, ...theirs } };
-  const { values, differences } = mergeValues(table, sides, sidesByKey);
+  const { values, differences } = mergeValues(table, sides, resolution);
   return { values, conflictKeys: differences.filter(isConflicting).map(({ key }) => key) };
 }
 
@@ -36,8 +36,8 @@ describe('attributes', () => {
     expect(conflictKeys).toEqual(['phone']);
   });
 
-  test('a conflict takes the side that sidesByKey names', () => {
-    const changes = { mine: { phone: '200' }, theirs: { phone: '300' }, sidesByKey: { phone: 'theirs' } };
+  test('a conflict takes the side that resolution names', () => {
+    const changes = { mine: { phone: '200' }, theirs: { phone: '300' }, resolution: { phone: 'theirs' } };
 
     expect(mergeChanges('customers', base, changes).values.phone).toBe('300');
   });

@@ -21,9 +21,9 @@ export function isEmptyPatch({ payload }) {
 }
 
 /** Merges a patch, as mine, with record, as theirs. See mergeValues. */
-export function mergePatch(record, { table, payload, baseValues }, sidesByKey) {
+export function mergePatch(record, { table, payload, baseValues }, resolution) {
   const sides = { base: baseValues, mine: { ...baseValues, ...payload }, theirs: toPayload(record) };
-  return mergeValues(table, sides, sidesByKey);
+  return mergeValues(table, sides, resolution);
 }
 
 /** Returns record with the changes of syncItem, which win every conflict. */
@@ -31,7 +31,8 @@ export function applyPatch(record, syncItem) {
   return { ...record, ...mergePatch(record, syncItem).values };
 }
 
-/** Returns record with the base value of each merge unit that the patch changes. */
-export function revertPatch(record, { table, payload, baseValues }) {
-  return applyPatch(record, { table, payload: baseValues, baseValues: { ...baseValues, ...payload } });
+/** Returns record with the base value of each merge unit that the patch changes. See mergeValues for resolution. */
+export function revertPatch(record, { table, payload, baseValues }, resolution) {
+  const inversePatch = { table, payload: baseValues, baseValues: { ...baseValues, ...payload } };
+  return { ...record, ...mergePatch(record, inversePatch, resolution).values };
 }

@@ -64,8 +64,8 @@ export async function openReplica(options) {
   function createContext() {
     const records = getRecords();
     const role = [...records.memberships.values()].find(({ userId }) => userId === identity.userId)?.role;
-    const state = { records, syncItems: getSyncItems(), syncState: getSyncState() };
-    return { ...state, getConfirmedRecord, getConfirmedRecords, identity, role, createId, getNow };
+    const [syncItems, syncState] = [getSyncItems(), getSyncState()];
+    return { records, syncItems, syncState, getConfirmedRecord, getConfirmedRecords, identity, role, createId, getNow };
   }
 
   function publishUpdate(update, previous) {

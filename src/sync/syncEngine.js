@@ -17,12 +17,16 @@ import { uploadPhotos } from './uploads';
  * @property {number} pulledRecordCount The records received so far in the current or last cycle.
  */
 
-/** Returns the update that counts a failed request against the items that were next in line. */
-function countFailedAttempt({ syncItems }, error) {
-  const dueItems = syncItems
+/**
+ * Returns the update that counts a failed request against the items that were due. Offline, every edit starts a cycle
+ * that fails. Unless it is a retry, it counts only against new items, or each edit would rewrite the whole queue.
+ */
+function countFailedAttempt({ syncItems }, error, isRetry) {
+  const countedItems = syncItems
     .filter((syncItem) => syncItem.status === 'pending' && getWaitingReason(syncItems, syncItem) === null)
-    .slice(0, MAX_BATCH_ITEM_COUNT);
-  return { savedItems: dueItems.map((syncItem) => addFailedAttempt(syncItem, error, 'pending')) };
+    .slice(0, MAX_BATCH_ITEM_COUNT)
+    .filter((syncItem) => isRetry || error.code !== 'network_error' || syncItem.lastError === null);
+  return { savedItems: countedItems.map((syncItem) => addFailedAttempt(syncItem, error, 'pending')) };
 }
 
 function getErrorCode(error) {
@@ -37,12 +41,13 @@ function getErrorCode(error) {
 export function createSyncEngine({ replica, apiClient, photoStorage, getNow, onStatusChanged }) {
   const abortController = new AbortController();
   const { signal } = abortController;
-  const backoff = createBackoff(requestSync);
+  const backoff = createBackoff(requestRetry);
   const dependencies = { replica, runTransaction, apiClient, photoStorage, signal };
   const { lastSyncAt } = replica.getSyncState();
   /** @type {SyncStatus} */
   let syncStatus = { isSyncing: false, lastSyncAt, lastErrorCode: null, pulledRecordCount: 0 };
   let isSyncRequested = false;
+  let isRetryRequested = false;
   let runningCycles = null;
 
   function updateStatus(changes) {
@@ -60,23 +65,23 @@ export function createSyncEngine({ replica, apiClient, photoStorage, getNow, onS
     return replica.runTransaction(buildUpdate);
   }
 
-  async function exchangeChanges() {
+  async function exchangeChanges(isRetry) {
     try {
       await pullChanges(dependencies, (pulledRecordCount) => updateStatus({ pulledRecordCount }));
       await pushQueue(dependencies);
       await uploadPhotos(dependencies, () => isSyncRequested);
     } catch (error) {
       if (error instanceof ApiError) {
-        await runTransaction((context) => countFailedAttempt(context, error));
+        await runTransaction((context) => countFailedAttempt(context, error, isRetry));
       }
       throw error;
     }
   }
 
-  async function runCycle() {
+  async function runCycle(isRetry) {
     updateStatus({ isSyncing: true, pulledRecordCount: 0 });
     try {
-      await exchangeChanges();
+      await exchangeChanges(isRetry);
       const syncState = { lastSyncAt: getNow().toISOString() };
       await runTransaction(() => ({ syncState }));
       backoff.reset();
@@ -92,9 +97,11 @@ export function createSyncEngine({ replica, apiClient, photoStorage, getNow, onS
 
   async function runRequestedCycles() {
     while (isSyncRequested && !signal.aborted) {
+      const isRetry = isRetryRequested;
       isSyncRequested = false;
+      isRetryRequested = false;
       backoff.cancelRetry();
-      await runCycle();
+      await runCycle(isRetry);
     }
     runningCycles = null;
     updateStatus({ isSyncing: false });
@@ -107,12 +114,17 @@ export function createSyncEngine({ replica, apiClient, photoStorage, getNow, onS
     return runningCycles;
   }
 
+  function requestRetry() {
+    isRetryRequested = true;
+    return requestSync();
+  }
+
   return {
     getStatus: () => syncStatus,
     requestSync,
     syncNow() {
       backoff.reset();
-      return requestSync();
+      return requestRetry();
     },
     stop() {
       abortController.abort();

@@ -69,6 +69,19 @@ test('the status names the error of a failed cycle', async () => {
   expect(ownerDevice.syncEngine.getStatus()).toMatchObject({ isSyncing: false, lastErrorCode: 'network_error' });
 });
 
+test.each([
+  ['syncNow', 2],
+  ['requestSync', 1],
+])('offline, a further cycle started by %s leaves a queued item with attempts=%i', async (methodName, attempts) => {
+  const { server, ownerDevice } = await createFixtureWithEdit();
+  server.setIsReachable(false);
+  await ownerDevice.syncEngine.requestSync();
+
+  await ownerDevice.syncEngine[methodName]();
+
+  expect(ownerDevice.getSyncItems()).toMatchObject([{ attempts }]);
+});
+
 test('lastSyncAt survives a restart', async () => {
   const { openDevice } = await createSyncFixture();
   const device = await openDevice({ getNow: () => new Date('2026-07-14T10:00:00Z') });

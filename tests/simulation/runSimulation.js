@@ -1,4 +1,5 @@
 // Usage: npm run simulate -- [--histories 1000] [--server fake|real] [--seed 1]
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
 import { SYNC_BACKENDS } from '@tests/support/syncBackends';
@@ -6,6 +7,7 @@ import { SYNC_BACKENDS } from '@tests/support/syncBackends';
 import { runHistory } from './history';
 
 const MAX_PRINTED_FAILURE_COUNT = 10;
+const SEEDS_PER_PROGRESS_LINE = 100;
 
 function readOptions() {
   const { values } = parseArgs({
@@ -40,6 +42,11 @@ async function runSimulation({ historyCount, firstSeed, serverKind }) {
         console.error(`seed=${seed}: ${historyCount === 1 ? error.stack : error.message}`);
       }
     }
+    if (seed % SEEDS_PER_PROGRESS_LINE === 0) {
+      console.log(`seed=${seed} failureCount=${failureCount}`);
+    }
+    // Against the fake server a history is all microtasks, which would keep Ctrl-C from being handled.
+    await yieldToEventLoop();
   }
   await backend.stop();
 
