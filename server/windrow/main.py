@@ -1,6 +1,7 @@
 """The application factory: `uvicorn windrow.main:create_app --factory`."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 
@@ -27,7 +28,9 @@ GZIP_LEVEL = 4
 
 
 @asynccontextmanager
-async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # Without this, each full collection scans every imported module and stalls all requests for about 100 ms.
+    gc.freeze()
     listener_task = asyncio.create_task(run_listener(app.state.settings.database_url, app.state.subscription_registry))
     yield
     listener_task.cancel()
@@ -47,7 +50,7 @@ def create_api() -> FastAPI:
         # Both documentation pages load their scripts from a third party's server.
         docs_url=None,
         redoc_url=None,
-        lifespan=manage_connections,
+        lifespan=run_lifespan,
     )
     add_error_handlers(app)
     app.include_router(health_router)

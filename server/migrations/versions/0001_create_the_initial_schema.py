@@ -104,7 +104,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_customers")),
     )
     op.create_index(
-        op.f("ix_customers_company_id_change_number"), "customers", ["company_id", "change_number"], unique=False
+        op.f("ix_customers_company_id_change_number"),
+        "customers",
+        ["company_id", "change_number"],
+        unique=False,
+        postgresql_where="change_number IS NOT NULL",
     )
     op.create_table(
         "machines",
@@ -126,7 +130,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_machines")),
     )
     op.create_index(
-        op.f("ix_machines_company_id_change_number"), "machines", ["company_id", "change_number"], unique=False
+        op.f("ix_machines_company_id_change_number"),
+        "machines",
+        ["company_id", "change_number"],
+        unique=False,
+        postgresql_where="change_number IS NOT NULL",
     )
     op.create_table(
         "media",
@@ -172,7 +180,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_products")),
     )
     op.create_index(
-        op.f("ix_products_company_id_change_number"), "products", ["company_id", "change_number"], unique=False
+        op.f("ix_products_company_id_change_number"),
+        "products",
+        ["company_id", "change_number"],
+        unique=False,
+        postgresql_where="change_number IS NOT NULL",
     )
     op.create_table(
         "refresh_tokens",
@@ -205,7 +217,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_staff")),
     )
-    op.create_index(op.f("ix_staff_company_id_change_number"), "staff", ["company_id", "change_number"], unique=False)
+    op.create_index(
+        op.f("ix_staff_company_id_change_number"),
+        "staff",
+        ["company_id", "change_number"],
+        unique=False,
+        postgresql_where="change_number IS NOT NULL",
+    )
     op.create_table(
         "task_templates",
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -259,6 +277,7 @@ def upgrade() -> None:
         "task_templates",
         ["company_id", "change_number"],
         unique=False,
+        postgresql_where="change_number IS NOT NULL",
     )
     op.create_table(
         "fields",
@@ -296,7 +315,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_fields")),
     )
-    op.create_index(op.f("ix_fields_company_id_change_number"), "fields", ["company_id", "change_number"], unique=False)
+    op.create_index(
+        op.f("ix_fields_company_id_change_number"),
+        "fields",
+        ["company_id", "change_number"],
+        unique=False,
+        postgresql_where="change_number IS NOT NULL",
+    )
     op.create_index(op.f("ix_fields_customer_id"), "fields", ["customer_id"], unique=False)
     op.create_table(
         "memberships",
@@ -336,7 +361,11 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", "company_id", name=op.f("uq_memberships_user_id_company_id")),
     )
     op.create_index(
-        op.f("ix_memberships_company_id_change_number"), "memberships", ["company_id", "change_number"], unique=False
+        op.f("ix_memberships_company_id_change_number"),
+        "memberships",
+        ["company_id", "change_number"],
+        unique=False,
+        postgresql_where="change_number IS NOT NULL",
     )
     op.create_table(
         "orders",
@@ -384,7 +413,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_orders")),
     )
-    op.create_index(op.f("ix_orders_company_id_change_number"), "orders", ["company_id", "change_number"], unique=False)
+    op.create_index(
+        op.f("ix_orders_company_id_change_number"),
+        "orders",
+        ["company_id", "change_number"],
+        unique=False,
+        postgresql_where="change_number IS NOT NULL",
+    )
     op.create_index(op.f("ix_orders_customer_id"), "orders", ["customer_id"], unique=False)
     op.create_table(
         "work_entries",
@@ -442,7 +477,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_work_entries")),
     )
     op.create_index(
-        op.f("ix_work_entries_company_id_change_number"), "work_entries", ["company_id", "change_number"], unique=False
+        op.f("ix_work_entries_company_id_change_number"),
+        "work_entries",
+        ["company_id", "change_number"],
+        unique=False,
+        postgresql_where="change_number IS NOT NULL",
     )
     op.create_index(op.f("ix_work_entries_order_id"), "work_entries", ["order_id"], unique=False)
     op.create_table(

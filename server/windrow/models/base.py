@@ -78,8 +78,12 @@ class SyncedModel(Base):
 
 
 def build_change_index() -> Index:
-    """Return the index that a pull scans."""
-    return Index(None, "company_id", "change_number")
+    """Return the index that a pull scans.
+
+    The predicate excludes no row. It keeps the planner from choosing this index for a lookup by primary key, which it
+    does while a table has no statistics; each foreign key check then scans all of the company's rows.
+    """
+    return Index(None, "company_id", "change_number", postgresql_where="change_number IS NOT NULL")
 
 
 def build_foreign_key(column_name: str, table_name: str, referenced_column_name: str = "id") -> ForeignKeyConstraint:

@@ -83,8 +83,8 @@ def pull_page(session: Session, membership: Membership, since: str | None) -> st
         "max_bytes": MAX_PAGE_BYTES,
     }
     rows = session.execute(select_page(membership.can_view_costs), parameters).all()
-    # Records are never removed, so one of them holds the counter's change number, and rows is not empty.
-    next_cursor = replace(latest_cursor, change_number=max(change_number for _, _, change_number in rows))
+    page_end = max((change_number for _, _, change_number in rows), default=counter.change_number)
+    next_cursor = replace(latest_cursor, change_number=page_end)
     return format_page(
         {table_name: records_json for table_name, records_json, _ in rows},
         next_cursor,

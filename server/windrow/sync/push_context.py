@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from datetime import UTC, datetime
+from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
 
@@ -18,6 +19,19 @@ RecordT = TypeVar("RecordT", bound=SyncedModel)
 Reference = tuple[type[SyncedModel], UUID]
 
 
+def select_company_rows(model: type[RecordT]) -> Select[RecordT]:
+    return select(model).where(model.company_id == bindparam("company_id"))
+
+
+@cache
+def select_company_rows_by_id(model: type[SyncedModel]) -> Select[SyncedModel]:
+    return select_company_rows(model).where(model.id == any_(bindparam("record_ids")))
+
+
+def select_undeleted_rows(model: type[RecordT], *conditions: ColumnElement[bool]) -> Select[RecordT]:
+    return select_company_rows(model).where(model.deleted_at.is_(None), *conditions)
+
+
 class PushContext:
     """Every query of a push goes through this class, which limits it to the caller's company."""
 
@@ -26,11 +40,9 @@ class PushContext:
         self.changed_models: set[type[SyncedModel]] = set()
         self.line_buffers = {attribute_name: LineBuffer(attribute_name) for attribute_name in LINE_MODELS}
         self._session = session
+        self._company_parameters = {"company_id": membership.company_id}
         self._counter = lock_change_counter(session, membership.company_id)
         self._records_by_model: dict[type[SyncedModel], dict[UUID, Any]] = defaultdict(dict)
-
-    def _select_records(self, model: type[RecordT]) -> Select[RecordT]:
-        return select(model).where(model.company_id == self.membership.company_id)
 
     def prefetch_records(self, references: Iterable[Reference]) -> None:
         """Load the referenced records, deleted ones included, with one query per table."""
@@ -38,8 +50,8 @@ class PushContext:
         for model, record_id in references:
             ids_by_model[model].add(record_id)
         for model, record_ids in ids_by_model.items():
-            statement = self._select_records(model).where(model.id == any_(bindparam("record_ids")))
-            for record in self._session.scalars(statement, {"record_ids": list(record_ids)}):
+            parameters = {**self._company_parameters, "record_ids": list(record_ids)}
+            for record in self._session.scalars(select_company_rows_by_id(model), parameters):
                 self._records_by_model[model][record.id] = record
 
     def find_record(self, model: type[RecordT], record_id: UUID) -> RecordT | None:
@@ -57,12 +69,12 @@ class PushContext:
 
     def list_records(self, model: type[RecordT], *conditions: ColumnElement[bool]) -> Sequence[RecordT]:
         """Return the undeleted records that match conditions, after the earlier items of this push."""
-        return self._session.scalars(self._select_records(model).where(model.deleted_at.is_(None), *conditions)).all()
+        return self._session.scalars(select_undeleted_rows(model, *conditions), self._company_parameters).all()
 
     def has_record(self, model: type[SyncedModel], *conditions: ColumnElement[bool]) -> bool:
         """Return whether an undeleted record matches conditions, after the earlier items of this push."""
-        statement = self._select_records(model).where(model.deleted_at.is_(None), *conditions)
-        return self._session.execute(select(statement.exists())).scalar_one()
+        statement = select(select_undeleted_rows(model, *conditions).exists())
+        return self._session.execute(statement, self._company_parameters).scalar_one()
 
     def save_record(self, record: SyncedModel) -> None:
         """Store record under a new version. A deleted record is restored."""

@@ -5,9 +5,10 @@ from collections.abc import Collection, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, func, insert, literal, select
+from sqlalchemy import any_, bindparam, select
 from sqlalchemy.orm import Session
 
+from windrow.core.bulk_insert import insert_rows
 from windrow.core.errors import ErrorBody
 from windrow.models import AppliedSyncItem, Membership, WorkEntry
 from windrow.realtime.announcements import ChangeScope, announce_change
@@ -19,17 +20,17 @@ from windrow.sync.record_json import read_records
 from windrow.sync.schemas import PushResult, PushStatus
 from windrow.sync.tables import SYNCED_TABLES
 
+APPLIED_IDS_STATEMENT = select(AppliedSyncItem.id).where(
+    AppliedSyncItem.company_id == bindparam("company_id"), AppliedSyncItem.id == any_(bindparam("item_ids"))
+)
+
 
 def find_applied_ids(session: Session, company_id: UUID, item_ids: list[UUID]) -> set[UUID]:
-    statement = select(AppliedSyncItem.id).where(
-        AppliedSyncItem.company_id == company_id, AppliedSyncItem.id == any_(literal(item_ids, ARRAY(Uuid)))
-    )
-    return set(session.scalars(statement))
+    return set(session.scalars(APPLIED_IDS_STATEMENT, {"company_id": company_id, "item_ids": item_ids}))
 
 
 def store_applied_ids(session: Session, company_id: UUID, item_ids: Collection[UUID]) -> None:
-    rows = select(literal(company_id), func.unnest(literal(list(item_ids), ARRAY(Uuid))))
-    session.execute(insert(AppliedSyncItem).from_select(["company_id", "id"], rows))
+    insert_rows(session, AppliedSyncItem, [{"company_id": company_id, "id": item_id} for item_id in item_ids])
 
 
 def push_item(context: PushContext, item: ParsedItem, applied_ids: set[UUID]) -> PushResult:
