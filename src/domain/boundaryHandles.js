@@ -10,7 +10,7 @@ import { convertToPosition } from './geometry';
  * @property {import('./geometry').Position} position
  */
 
-const MIN_VERTEX_SPACING_DP = 24;
+const MIN_VERTEX_SPACING_DP = 28;
 const MIN_EDGE_LENGTH_DP = 96;
 const MAX_HANDLE_COUNT = 120;
 

@@ -15,6 +15,7 @@ const sharedColors = {
 const lightMapColors = {
   ...sharedColors,
   ground: '#D6DFC6',
+  scaleBackground: 'rgba(255, 255, 255, 0.9)',
   grid: 'rgba(23, 69, 44, 0.09)',
   furrow: 'rgba(36, 45, 20, 0.07)',
   ring: 'rgba(29, 78, 216, 0.7)',
@@ -34,6 +35,7 @@ const lightMapColors = {
 const darkMapColors = {
   ...sharedColors,
   ground: '#101813',
+  scaleBackground: 'rgba(26, 33, 28, 0.9)',
   grid: 'rgba(195, 219, 203, 0.07)',
   furrow: 'rgba(0, 0, 0, 0.16)',
   ring: 'rgba(157, 187, 251, 0.75)',

@@ -1,27 +1,26 @@
 import { SAMPLE_POSITION } from '@data/samplePosition';
 
 import { captureScreen } from './captureScreen';
+import { pressButton } from '../support/browser/buttons';
 import { expect, test } from '../support/browser/fixtures';
+import { buildCompany, buildCustomer, buildMembership, buildOrder, buildTaskTemplate } from '../support/factories';
+import { buildPinField, buildPosition, buildSquareField, buildSquareRing } from '../support/fieldGeometry';
 
 const OUTSIDE_POSITION = { lat: SAMPLE_POSITION.lat + 0.2, lng: SAMPLE_POSITION.lng };
 
-function getButton({ page }, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 test('map with a position', async ({ openDevice, t }) => {
   const device = await openDevice({ session: 'sample' });
-  await expect(getButton(device, t('map:card.newRecord'))).toBeVisible();
+  await expect(device.page.getByText(t('map:card.newRecord'))).toBeVisible();
   await captureScreen(device, 'Map', 'current-field');
 
-  await getButton(device, t('map:layers.title')).click();
+  await pressButton(device, t('map:layers.title'));
   await captureScreen(device, 'Map', 'layers');
-  await getButton(device, t('actions.done')).click();
+  await pressButton(device, t('actions.done'));
 
-  await getButton(device, t('map:nearby.title')).click();
+  await pressButton(device, t('map:nearby.title'));
   await captureScreen(device, 'Map', 'nearby');
 
-  await getButton(device, t('map:nearby.showAll')).click();
+  await pressButton(device, t('map:nearby.showAll'));
   await captureScreen(device, 'Map', 'nearby-expanded');
 
   await device.page.getByRole('button', { expanded: false }).click();
@@ -56,7 +55,7 @@ test('map without a field underfoot', async ({ openDevice, seedCompany, t }) => 
 
   await device.setAirplaneMode(true);
   await device.setPosition(SAMPLE_POSITION);
-  await expect(getButton(device, t('map:card.newRecord'))).toBeVisible();
+  await expect(device.page.getByText(t('map:card.newRecord'))).toBeVisible();
   await captureScreen(device, 'Map', 'worker-offline');
 });
 
@@ -70,9 +69,52 @@ test('map in the office', async ({ openDevice, seedCompany, t }) => {
   await device.page.getByTestId('nearby-fields').getByRole('button').nth(3).click();
   await captureScreen(device, 'Map', 'office-selected-field');
 
-  await getButton(device, t('map:field.editTitle')).click();
+  await pressButton(device, t('map:field.editTitle'));
   await captureScreen(device, 'FieldEdit', 'office');
 
-  await getButton(device, t('map:field.editOutline')).click();
+  await pressButton(device, t('map:field.editOutline'));
   await captureScreen(device, 'FieldEdit', 'office-outline');
+});
+
+for (const [role, customers] of [
+  ['owner', []],
+  ['owner', [buildCustomer()]],
+  ['worker', []],
+]) {
+  const stateName = `${role}-without-${customers.length > 0 ? 'fields' : 'customers'}`;
+
+  test(`map of a new business: ${stateName}`, async ({ openDevice, seedCompany }) => {
+    const company = await seedCompany({
+      companies: [buildCompany({ homeLat: null, homeLng: null })],
+      memberships: [buildMembership(), buildMembership({ role: 'worker' })],
+      customers,
+    });
+    const locationPermission = customers.length > 0 ? 'granted' : 'undetermined';
+    const device = await openDevice({ session: company[role], settings: { locationPermission } });
+    await captureScreen(device, 'Map', stateName);
+  });
+}
+
+test('map with long names, a hole and several orders', async ({ openDevice, seedCompany, t }) => {
+  const customer = buildCustomer({
+    name: 'Landwirtschaftliche Erzeugergemeinschaft Oberes Lindenauer Tal eG',
+    phone: '0171 3920011',
+  });
+  const customerId = customer.id;
+  const holes = [buildSquareRing({ east: 300, north: 300, side: 120 })];
+  const field = buildSquareField({
+    customerId,
+    side: 500,
+    holes,
+    name: 'Großer Schlag hinter der alten Ziegelei am Mühlenbach',
+  });
+  const taskTemplates = ['Mowing', 'Slurry spreading with trailing shoe'].map((name) => buildTaskTemplate({ name }));
+  const orders = taskTemplates.map(({ id }) => buildOrder({ customerId, taskTemplateId: id, fieldIds: [field.id] }));
+  const fields = [field, buildPinField({ customerId, east: -100, north: 300 })];
+  const company = await seedCompany({ customers: [customer], fields, taskTemplates, orders });
+  const device = await openDevice({ session: company.owner, settings: buildPosition(200, 120) });
+  await captureScreen(device, 'Map', 'long-names');
+
+  await pressButton(device, t('map:card.newRecord'));
+  await captureScreen(device, 'Map', 'order-choice');
 });

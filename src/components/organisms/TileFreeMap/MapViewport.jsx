@@ -99,7 +99,7 @@ export function MapViewport({ size, mapColors, mapProps }) {
       ))}
       {canvas.fields.length === MAX_FIELD_COUNT && <ZoomHint insets={insets} />}
       <View style={[styles.controls, insets]}>
-        <ScaleBar metersPerDp={canvas.metersPerDp} />
+        <ScaleBar metersPerDp={canvas.metersPerDp} mapColors={mapColors} />
         {hasZoomButtons && (
           <ZoomButtons onZoomIn={() => zoomBy(ZOOM_FACTOR)} onZoomOut={() => zoomBy(1 / ZOOM_FACTOR)} />
         )}

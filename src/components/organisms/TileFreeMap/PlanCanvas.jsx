@@ -34,8 +34,8 @@ export function PlanCanvas({
     [fields, canvasCamera],
   );
   const labels = useMemo(
-    () => layOutLabels(shapes, canvasCamera, [position, homePosition, pinPosition].filter(Boolean)),
-    [shapes, canvasCamera, position, homePosition, pinPosition],
+    () => layOutLabels(shapes, canvas, [position, homePosition, pinPosition].filter(Boolean)),
+    [shapes, canvas, position, homePosition, pinPosition],
   );
   const ringRadiusDp = radiusMeters / metersPerDp;
   const ringCenter = position && ringRadiusDp < MAX_RING_RADIUS_DP ? projectPosition(canvasCamera, position) : null;

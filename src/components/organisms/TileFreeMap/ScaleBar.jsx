@@ -9,13 +9,13 @@ import { AppText } from '../../atoms/AppText';
 
 const MAX_BAR_WIDTH_DP = 88;
 
-export function ScaleBar({ metersPerDp }) {
+export function ScaleBar({ metersPerDp, mapColors }) {
   const { colors } = useTheme();
   const formatLength = useLengthFormatter();
   const lengthMeters = roundDownToScaleStep(MAX_BAR_WIDTH_DP * metersPerDp);
 
   return (
-    <View aria-hidden style={styles.scale}>
+    <View aria-hidden style={[styles.scale, { backgroundColor: mapColors.scaleBackground }]}>
       <View style={[styles.scaleBar, { width: lengthMeters / metersPerDp, borderColor: colors.onSurface }]} />
       <AppText variant="pill" allowFontScaling={false}>
         {formatLength(lengthMeters)}

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { sizes, spacing } from '@themes/layout';
+import { radius, sizes, spacing } from '@themes/layout';
 import { typography } from '@themes/typography';
 
 import { LABEL_LINE_HEIGHT_DP } from './labelLayout';
@@ -17,7 +17,10 @@ export const styles = StyleSheet.create({
   scale: {
     position: 'absolute',
     bottom: spacing.sm,
-    left: spacing.xl,
+    left: spacing.lg,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radius.full,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

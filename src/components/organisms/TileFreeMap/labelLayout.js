@@ -51,11 +51,22 @@ function fitLabel({ field, rings }, lineCount, camera, symbolPoints) {
   return width >= textWidth ? { field, lineCount, left: interval.x - width / 2, top: y - halfHeight, width } : null;
 }
 
+function isOnCanvas({ field, lineCount, left, top, width }, size) {
+  const margin = (width - estimateTextWidth(field.name, lineCount)) / 2;
+  return (
+    left + margin >= 0 &&
+    left + width - margin <= size.width &&
+    top >= 0 &&
+    top + lineCount * LABEL_LINE_HEIGHT_DP <= size.height
+  );
+}
+
 /** Returns `{ field, lineCount, left, top, width }` for each name that fits in its field, clear of symbolPositions. */
-export function layOutLabels(shapes, camera, symbolPositions) {
+export function layOutLabels(shapes, { camera, size }, symbolPositions) {
   const symbolPoints = symbolPositions.map((position) => projectPosition(camera, position));
   return shapes
     .filter(({ sizeDp }) => sizeDp >= MIN_FIELD_SIZE_DP)
     .flatMap((shape) => fitLabel(shape, 1, camera, symbolPoints) ?? fitLabel(shape, 2, camera, symbolPoints) ?? [])
+    .filter((label) => isOnCanvas(label, size))
     .slice(0, MAX_LABEL_COUNT);
 }

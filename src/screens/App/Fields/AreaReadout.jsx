@@ -1,22 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AppText } from '@components/atoms/AppText';
+import { Column } from '@components/atoms/Column';
 import { useFormatters } from '@context/FormattersContext';
-import { useStyles } from '@context/ThemeContext';
+import { BAR_MAX_FONT_SCALE } from '@themes/typography';
 
-import { createStyles } from './BoundaryEditor.styles';
-
-/** The live area above the map. areaHa is null while the boundary is incomplete or invalid. */
+/** The live area in the header. areaHa is null while the boundary is incomplete or invalid. */
 export function AreaReadout({ areaHa, vertexCount }) {
   const { t } = useTranslation('map');
-  const styles = useStyles(createStyles);
   const { formatArea } = useFormatters();
 
   return (
-    <View aria-live="polite" style={styles.readout}>
-      {areaHa !== null && <AppText variant="figure">{formatArea(areaHa)}</AppText>}
-      <AppText variant="caption">{t('field.cornerCount', { count: vertexCount })}</AppText>
-    </View>
+    <Column aria-live="polite" align="flex-end">
+      <AppText variant="figure" color="onHeader" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        {areaHa === null ? `– ${t('units.ha')}` : formatArea(areaHa)}
+      </AppText>
+      <AppText variant="caption" color="onHeaderVariant" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        {t('field.cornerCount', { count: vertexCount })}
+      </AppText>
+    </Column>
   );
 }

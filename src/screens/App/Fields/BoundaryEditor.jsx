@@ -1,9 +1,11 @@
 import { faLocationCrosshairs } from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
+import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import { usePreventRemove } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Row } from '@components/atoms/Row';
 import { MapButton } from '@components/molecules/MapButton';
 import { Screen } from '@components/organisms/Screen';
 import { useStyles } from '@context/ThemeContext';
@@ -63,6 +65,7 @@ export function BoundaryEditor({
     <Screen
       title={t('field.outline')}
       subtitle={fieldName}
+      headerTrailing={<AreaReadout areaHa={draft.areaHa} vertexCount={draft.vertexCount} />}
       isScrollable={false}
       maxWidth="100%"
       footer={
@@ -81,11 +84,13 @@ export function BoundaryEditor({
         onPress={isWalking ? undefined : handleMapPress}
         onUserMove={focus.keepFocus}
       />
-      {draft.vertexCount > 0 && <AreaReadout areaHa={draft.areaHa} vertexCount={draft.vertexCount} />}
-      {position && !isWalking && (
-        <View style={styles.locateButton}>
-          <MapButton icon={faLocationCrosshairs} label={t('view.locate')} onPress={focus.focusPosition} />
-        </View>
+      {!isWalking && (
+        <Row style={styles.mapButtons}>
+          {draft.canUndo && (
+            <MapButton icon={faRotateLeft} label={t('actions.undo')} color="onSurface" onPress={draft.undoChange} />
+          )}
+          {position && <MapButton icon={faLocationCrosshairs} label={t('view.locate')} onPress={focus.focusPosition} />}
+        </Row>
       )}
     </Screen>
   );

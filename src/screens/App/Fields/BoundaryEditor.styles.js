@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-import { createFloatingStyle } from '@components/molecules/MapButton.styles';
 import { radius, sizes, spacing } from '@themes/layout';
 import { typography } from '@themes/typography';
 
@@ -10,23 +9,14 @@ export const createStyles = (colors) =>
     // Two lines are reserved, so that a change of hint does not resize the map between two taps.
     hint: { minHeight: 2 * typography.secondary.lineHeight },
     tool: {
-      flex: 1,
+      minWidth: 76,
+      paddingHorizontal: spacing.sm,
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.xs,
       minHeight: sizes.mainButton,
       backgroundColor: colors.surfaceVariant,
-      borderRadius: radius.control,
-    },
-    readout: {
-      ...createFloatingStyle(colors),
-      position: 'absolute',
-      top: spacing.md,
-      left: spacing.lg,
-      paddingHorizontal: 14,
-      paddingVertical: spacing.sm,
       borderRadius: radius.card,
-      pointerEvents: 'none',
     },
-    locateButton: { position: 'absolute', right: spacing.lg, bottom: spacing.md },
+    mapButtons: { position: 'absolute', right: spacing.lg, bottom: spacing.md },
   });

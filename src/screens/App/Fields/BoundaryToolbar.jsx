@@ -2,7 +2,6 @@ import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faCircleMinus } from '@fortawesome/free-solid-svg-icons/faCircleMinus';
 import { faEraser } from '@fortawesome/free-solid-svg-icons/faEraser';
 import { faPersonWalking } from '@fortawesome/free-solid-svg-icons/faPersonWalking';
-import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import { faStop } from '@fortawesome/free-solid-svg-icons/faStop';
 import { useTranslation } from 'react-i18next';
 
@@ -19,32 +18,25 @@ export function BoundaryToolbar({ draft, isWalking, onToggleWalking, onDone }) {
   }
 
   return (
-    <>
-      <Row>
+    <Row>
+      <ToolButton icon={faPersonWalking} label={t('editor.walk')} onPress={onToggleWalking} />
+      {draft.hasSelection ? (
         <ToolButton
-          icon={faRotateLeft}
-          label={t('actions.undo')}
-          isDisabled={!draft.canUndo}
-          onPress={draft.undoChange}
+          icon={faCircleMinus}
+          label={t('actions.remove')}
+          color="error"
+          onPress={draft.removeSelectedVertex}
         />
-        <ToolButton icon={faPersonWalking} label={t('editor.walk')} onPress={onToggleWalking} />
-        {draft.hasSelection ? (
-          <ToolButton
-            icon={faCircleMinus}
-            label={t('actions.remove')}
-            color="error"
-            onPress={draft.removeSelectedVertex}
-          />
-        ) : (
-          <ToolButton icon={faEraser} label={t('editor.clear')} isDisabled={isEmpty} onPress={draft.clearVertices} />
-        )}
-      </Row>
+      ) : (
+        <ToolButton icon={faEraser} label={t('editor.clear')} isDisabled={isEmpty} onPress={draft.clearVertices} />
+      )}
       <Button
+        flex={1}
         label={t('actions.done')}
         icon={faCheck}
         isDisabled={!isEmpty && draft.areaHa === null}
         onPress={onDone}
       />
-    </>
+    </Row>
   );
 }

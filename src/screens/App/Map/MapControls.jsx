@@ -48,7 +48,7 @@ export function MapControls({ mapState, positionState, insets, hasLegend, hasTil
           <MapButton
             icon={faLocationCrosshairs}
             label={t('view.locate')}
-            color={mapState.focus.isFollowing ? 'info' : 'onSurfaceVariant'}
+            color={mapState.focus.isFollowingClosely ? 'info' : 'onSurfaceVariant'}
             onPress={mapState.resetView}
           />
         ) : (

@@ -27,7 +27,7 @@ export function useMapFocus(surroundings) {
 
   return {
     focusBounds,
-    isFollowing: !fixedBounds,
+    isFollowingClosely: !fixedBounds && !isRadiusShown,
     followPosition: () => setFocus({}),
     followRadius: () => setFocus({ isRadiusShown: true }),
     showBounds: (bounds) => setFocus({ fixedBounds: bounds }),
