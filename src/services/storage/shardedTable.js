@@ -1,9 +1,14 @@
 import { readValues } from './batchedStorage';
+import { decodeRecord, encodeRecord } from './recordEncoding';
 
 const RECORDS_PER_SHARD = 64;
 
 /** A UTF-16 code unit takes at most 3 bytes in UTF-8, so a shard stays under 1 MB. */
 const MAX_SHARD_LENGTH = 330_000;
+
+function serializeShard(records) {
+  return JSON.stringify(records.map(encodeRecord));
+}
 
 /**
  * Holds the confirmed records of one table, stored as arrays under `<keyPrefix><shardIndex>`. A new record joins the
@@ -36,7 +41,9 @@ export function createShardedTable(storage, keyPrefix) {
     const storedShards = await readValues(storage, shardKeys);
     // An interrupted write can leave a record in two shards. The higher version counts, then the later shard.
     const isCurrent = (record) => record.version >= (recordsById.get(record.id)?.version ?? 0);
-    storedShards.forEach((records, index) => setShard(shardIndexes[index], records.filter(isCurrent)));
+    storedShards.forEach((records, index) =>
+      setShard(shardIndexes[index], records.filter(isCurrent).map(decodeRecord)),
+    );
   }
 
   /** Returns a Map from shard index to the new content of each shard that records change. */
@@ -70,11 +77,11 @@ export function createShardedTable(storage, keyPrefix) {
     const entries = [];
     // The iteration also visits the shards that a split adds.
     for (const [shardIndex, shard] of changedShards) {
-      let text = JSON.stringify(shard);
+      let text = serializeShard(shard);
       while (text.length > MAX_SHARD_LENGTH && shard.length > 1) {
         changedShards.set(shardCount, shard.splice(Math.ceil(shard.length / 2)));
         shardCount += 1;
-        text = JSON.stringify(shard);
+        text = serializeShard(shard);
       }
       entries.push([keyPrefix + shardIndex, text]);
     }

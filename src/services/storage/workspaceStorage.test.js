@@ -1,11 +1,11 @@
-import { buildCustomer } from '@tests/support/factories';
+import { buildCustomer, buildField } from '@tests/support/factories';
 import { createMemoryStorage } from '@tests/support/memoryStorage';
 
 import { openWorkspaceStorage } from './workspaceStorage';
 
 async function openLoadedStorage(storage) {
   const workspaceStorage = await openWorkspaceStorage(storage);
-  await workspaceStorage.loadTables(['customers']);
+  await workspaceStorage.loadTables(['customers', 'fields']);
   return workspaceStorage;
 }
 
@@ -58,6 +58,15 @@ describe('records', () => {
     expect([...(await reopen()).getConfirmedRecords('customers').values()]).toEqual(
       customers.with(70, changedCustomer),
     );
+  });
+
+  test('loads fields with and without a boundary as they were stored', async () => {
+    const { workspaceStorage, reopen } = await createFixture();
+    const fields = [buildField(), buildField({ boundary: null })];
+
+    await workspaceStorage.commit({ confirmedRecords: { fields } });
+
+    expect([...(await reopen()).getConfirmedRecords('fields').values()]).toEqual(fields);
   });
 
   test('keeps every value under 1 MB when records are large', async () => {
