@@ -23,7 +23,7 @@ function findControl(role, predicate = () => true) {
 
 /** Presses the tab with the given label. */
 export async function openTab(label) {
-  const tab = await findControl('tab', (node) => node.props['aria-label'] === label);
+  const tab = await findControl('tab', (node) => node.props.accessibilityLabel === label);
   await act(async () => fireEvent.press(tab));
 }
 

@@ -17,6 +17,9 @@ jest.mock(
 // Metro loads this library's source too. Worklets compiled from its CommonJS build would capture all of react-native.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
 
+// The test renderer has no native view tags, and the sheet warns about a list without one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 // The jestSetup of FlashList 2.0.2 replaces the list with an export that does not exist.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
