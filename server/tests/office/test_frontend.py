@@ -34,3 +34,8 @@ def test_api_routes_take_precedence(office_client):
 
 def test_root_is_not_found_without_an_office_directory(client):
     assert client.get("/").json()["code"] == "not_found"
+
+
+def test_office_directory_without_a_page_is_refused_at_startup(settings, tmp_path):
+    with pytest.raises(RuntimeError, match=r"index\.html"):
+        create_app(settings.model_copy(update={"office_directory": tmp_path}))

@@ -48,5 +48,6 @@ class PageHeadersMiddleware:
 
 
 def add_office_client(app: FastAPI, office_directory: Path) -> None:
-    app.frontend("/", directory=office_directory)
+    """Raise RuntimeError if office_directory holds no index.html."""
+    app.frontend("/", directory=office_directory, fallback="index.html")
     app.add_middleware(PageHeadersMiddleware)
