@@ -1,6 +1,7 @@
-
 import { DateTimeDialog } from '@components/organisms/DateTimeDialog';
+import { useFormatters } from '@context/FormattersContext';
 import { useTheme } from '@context/ThemeContext';
+import { toCalendarDate } from '@domain/calendarDates';
 import { useState } from 'react';
 
 import { createInputStyle } from './BrowserDateTimePicker.styles';
@@ -11,7 +12,10 @@ const RANGES_BY_MODE = { date: { min: '1970-01-01', max: '2199-12-31' }, time: {
 
 export function BrowserDateTimePicker({ mode, title, value, onConfirm, onDismiss }) {
   const theme = useTheme();
+  const { formatFullDate } = useFormatters();
   const [selectedValue, setSelectedValue] = useState(value);
+  // The input orders day and month by the browser's language, which can differ from the app's.
+  const dateText = mode === 'date' ? formatFullDate(toCalendarDate(selectedValue ?? value)) : undefined;
 
   function handleChange({ target }) {
     setSelectedValue(target.validity.valid ? parseDateTimeText(target.value, mode, value) : null);
@@ -26,6 +30,7 @@ export function BrowserDateTimePicker({ mode, title, value, onConfirm, onDismiss
   return (
     <DateTimeDialog
       title={title}
+      message={dateText}
       isValid={selectedValue !== null}
       onConfirm={() => onConfirm(selectedValue)}
       onDismiss={onDismiss}

@@ -6,11 +6,11 @@ import { Column } from '../atoms/Column';
 import { Row } from '../atoms/Row';
 
 /** The frame around a platform's date or time control, where the platform has no dialog of its own. */
-export function DateTimeDialog({ title, isValid = true, onConfirm, onDismiss, children }) {
+export function DateTimeDialog({ title, message, isValid = true, onConfirm, onDismiss, children }) {
   const { t } = useTranslation();
 
   return (
-    <Dialog title={title} onClose={onDismiss}>
+    <Dialog title={title} message={message} onClose={onDismiss}>
       <Column gap="xl">
         {children}
         <Row gap="sm">
