@@ -1,3 +1,5 @@
+const MAX_FIX_AGE_MS = 60_000;
+
 const PERMISSIONS_BY_STATE = {
   granted: { status: 'granted', canAskAgain: true },
   denied: { status: 'denied', canAskAgain: false },
@@ -25,7 +27,8 @@ function watchPosition({ isHighAccuracy }, onPosition, onError) {
   const watchId = navigator.geolocation.watchPosition(
     ({ coords }) => onPosition({ lat: coords.latitude, lng: coords.longitude, accuracyMeters: coords.accuracy }),
     (error) => onError(new Error(`watchPosition failed with code=${error.code}: ${error.message}`)),
-    { enableHighAccuracy: isHighAccuracy },
+    // A desktop rarely produces a new fix, so a watch also takes a recent cached one.
+    { enableHighAccuracy: isHighAccuracy, maximumAge: isHighAccuracy ? 0 : MAX_FIX_AGE_MS },
   );
   return () => navigator.geolocation.clearWatch(watchId);
 }
