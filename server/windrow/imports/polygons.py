@@ -1,6 +1,5 @@
 """Builds, reprojects and checks the polygons of a layer."""
 
-import math
 from collections.abc import Sequence
 from functools import lru_cache
 from typing import Any
@@ -8,7 +7,7 @@ from typing import Any
 import shapely
 from pyproj import Transformer
 from pyproj.exceptions import ProjError
-from shapely import Polygon
+from shapely import LinearRing, Polygon
 
 from windrow.core.limits import MAX_BOUNDARY_VERTEX_COUNT
 from windrow.imports.errors import BoundaryErrorCode, ImportErrorCode, ImportFileError
@@ -22,17 +21,14 @@ COORDINATE_DECIMAL_PLACES = 8
 def build_polygon(rings: Sequence[Any]) -> Polygon:
     """Return the closed two-dimensional polygon of rings (the shell, then the holes); an empty one if malformed."""
     try:
-        shell, *holes = [[parse_position(position) for position in ring] for ring in rings]
-        return Polygon(shell, [hole for hole in holes if hole])
-    except (TypeError, ValueError, OverflowError, shapely.GEOSException):
+        shell, *holes = rings
+        return Polygon(build_ring(shell), [build_ring(hole) for hole in holes if hole])
+    except (LookupError, OverflowError, TypeError, ValueError, shapely.GEOSException):
         return Polygon()
 
 
-def parse_position(position: Sequence[Any]) -> tuple[float, float]:
-    x, y = (float(coordinate) for coordinate in list(position)[:2])
-    if not (math.isfinite(x) and math.isfinite(y)):
-        raise ValueError(f"position=({x}, {y}) is not finite")
-    return x, y
+def build_ring(positions: Sequence[Any]) -> LinearRing:
+    return shapely.linearrings([(float(x), float(y)) for x, y, *_ in positions], handle_nan="error")
 
 
 @lru_cache(maxsize=32)
