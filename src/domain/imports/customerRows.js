@@ -5,6 +5,8 @@ import { buildTextKey } from './columnMatching';
 import { addNotice, createImportRow, markDuplicates, readCell } from './importRows';
 import { customerSchema } from '../schemas/customerSchema';
 
+// A spreadsheet that formats the column as numbers exports 31224 as "31.224" or "31,224".
+const GROUPED_POSTCODE_PATTERN = /^(\d{1,2})[., '](\d{3})$/;
 const POSTCODE_AND_TOWN_PATTERN = /^((?:[A-Z]{1,2}-)?\d{4,5}) (.+)$/;
 
 function readAttributes(sourceRow, columns) {
@@ -19,7 +21,7 @@ function readAttributes(sourceRow, columns) {
     phone: readRole('phone') || readRole('mobile'),
     email: readRole('email'),
     street: `${readRole('street')} ${readRole('houseNumber')}`.trim(),
-    postcode: readRole('postcode') || townPostcode,
+    postcode: readRole('postcode').replace(GROUPED_POSTCODE_PATTERN, '$1$2') || townPostcode,
     town,
   };
 }

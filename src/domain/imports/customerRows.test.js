@@ -16,6 +16,8 @@ function listStatuses(lines, customers) {
 describe('attributes', () => {
   test.each([
     ['keeps a leading zero', 'Name;Ort;PLZ', 'Hof;Dresden;01067', { postcode: '01067' }],
+    ['removes a thousands separator', 'Name;Ort;PLZ', 'Hof;Peine;31.224', { postcode: '31224' }],
+    ['keeps a Swedish postcode', 'Name;Ort;PLZ', 'Gård;Lund;222 21', { postcode: '222 21' }],
     ['joins first and last name', 'Name;Vorname;Ort', 'Müller;Hans;Oberau', { name: 'Hans Müller', contactName: '' }],
     [
       'makes the person the contact of a business',

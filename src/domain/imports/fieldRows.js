@@ -30,17 +30,18 @@ function createFieldMatchFinder(fields) {
     );
 }
 
-function buildSourceRows(source, defaultName) {
+/** The parts of a multi-part field share a name. The returned function yields "Mill Field", then "Mill Field (2)". */
+function createNameNumberer() {
   const occurrenceCounts = new Map();
-
-  // The parts of a multi-part field share a name: they become "Mill Field" and "Mill Field (2)".
-  function numberRepeatedName(name, customerText) {
+  return (name, customerText) => {
     const key = `${customerText}\n${name}`;
     const occurrence = (occurrenceCounts.get(key) ?? 0) + 1;
     occurrenceCounts.set(key, occurrence);
     return occurrence === 1 ? name : `${name} (${occurrence})`;
-  }
+  };
+}
 
+function buildSourceRows(source, defaultName, numberRepeatedName) {
   return source.rows.map((sourceRow) => {
     const customerText = readCell(sourceRow, source.columns.customer);
     const baseName = readCell(sourceRow, source.columns.name) || `${defaultName} ${sourceRow.rowNumber}`;
@@ -58,7 +59,10 @@ function buildSourceRows(source, defaultName) {
  * @param {{ fieldsById: import('../tables').Records['fields'], defaultName: string }} context
  */
 export function buildFieldRows(sources, { fieldsById, defaultName }) {
-  const rows = sources.filter((source) => source.isSelected).flatMap((source) => buildSourceRows(source, defaultName));
+  const numberRepeatedName = createNameNumberer();
+  const rows = sources
+    .filter((source) => source.isSelected)
+    .flatMap((source) => buildSourceRows(source, defaultName, numberRepeatedName));
   return markDuplicates(rows, [...fieldsById.values()], createFieldMatchFinder);
 }
 

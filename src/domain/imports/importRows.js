@@ -11,12 +11,13 @@
  * @property {string} id Unique within the file.
  * @property {string} sourceName
  * @property {number} rowNumber
+ * @property {string[]} cells
  * @property {object} attributes What the repository receives.
  * @property {'ready' | 'unassigned' | 'duplicate' | 'invalid'} status Only a ready row can be saved.
  * @property {{ code: string, parameters?: object } | null} notice The reason for status, or a warning on a ready row.
  */
 
-const PLACEHOLDER_PATTERN = /^([-–—?.]+|#?n\/a|#nv|null|k\. ?a\.)$/i;
+const PLACEHOLDER_PATTERN = /^([-–—?.]+|n\/a|#?N\/A|#NV|NULL|null|NaN|k\. ?A\.)$/;
 
 /** Returns the text of a cell on one line. It is empty if columnIndex is null or the cell holds a placeholder. */
 export function readCell({ cells }, columnIndex) {
@@ -25,9 +26,9 @@ export function readCell({ cells }, columnIndex) {
 }
 
 /** @returns {ImportRow} */
-export function createImportRow(source, { rowNumber }, attributes) {
+export function createImportRow(source, { rowNumber, cells }, attributes) {
   const id = `${source.index}:${rowNumber}`;
-  return { id, sourceName: source.name, rowNumber, attributes, status: 'ready', notice: null };
+  return { id, sourceName: source.name, rowNumber, cells, attributes, status: 'ready', notice: null };
 }
 
 export function addNotice(row, status, code, parameters) {
