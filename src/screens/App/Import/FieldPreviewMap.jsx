@@ -22,21 +22,12 @@ const MAP_HEIGHTS = { narrow: 170, wide: 240 };
 /** Swapped axes or a wrong UTM zone put a field at least this far from where it belongs. */
 const SUSPICIOUS_DISTANCE_METERS = 300_000;
 
-function getFieldAppearance(field) {
-  return field.isSelected ? 'done' : 'idle';
-}
-
-function buildMapContent(rowGroups) {
-  const selectedRows = new Set(rowGroups.selected);
-  const drawnRows = rowGroups.all.filter((row) => row.status !== 'invalid');
-  if (drawnRows.length === 0) {
+function buildMapContent(rows) {
+  const fields = rows.filter((row) => row.status !== 'invalid').map(({ id, attributes }) => ({ id, ...attributes }));
+  if (fields.length === 0) {
     return null;
   }
-  return {
-    fields: indexById(drawnRows.map((row) => ({ ...row.attributes, id: row.id, isSelected: selectedRows.has(row) }))),
-    focusBounds: getDetailBounds(mergeBounds(drawnRows.map((row) => getFieldBounds(row.attributes)))),
-    selectedAreaHa: sumAreas(rowGroups.selected.map((row) => row.attributes)),
-  };
+  return { fields: indexById(fields), focusBounds: getDetailBounds(mergeBounds(fields.map(getFieldBounds))) };
 }
 
 /** Draws the boundaries of an import with their totals, and warns if they lie far from the company's home point. */
@@ -45,12 +36,17 @@ export function FieldPreviewMap({ rowGroups }) {
   const { formatArea, formatDistance, formatNumber } = useFormatters();
   const { isWideLayout } = useTheme();
   const homePosition = getHomePosition(useCompany());
-  const content = useMemo(() => buildMapContent(rowGroups), [rowGroups]);
+  const content = useMemo(() => buildMapContent(rowGroups.all), [rowGroups.all]);
+  const getFieldAppearance = useMemo(() => {
+    const selectedRowsById = indexById(rowGroups.selected);
+    return (field) => (selectedRowsById.has(field.id) ? 'done' : 'idle');
+  }, [rowGroups.selected]);
 
   if (!content) {
     return null;
   }
-  const { fields, focusBounds, selectedAreaHa } = content;
+  const { fields, focusBounds } = content;
+  const selectedAreaHa = sumAreas(rowGroups.selected.map((row) => row.attributes));
   const distanceMeters = homePosition ? calculateDistance(homePosition, getBoundsCenter(focusBounds)) : 0;
   return (
     <>

@@ -12,7 +12,7 @@ import { SheetIllustration } from './SheetIllustration';
 
 const FORMAT_NAMES_BY_KIND = {
   customers: ['Excel (XLSX)', 'CSV'],
-  fields: ['Shapefile (ZIP)', 'GeoPackage', 'GeoJSON', 'KML', 'KMZ'],
+  fields: ['Shapefile (ZIP)', 'GeoPackage', 'GeoJSON', 'KML'],
 };
 
 /** Shows what a file of `kind` holds, and its formats. */

@@ -31,22 +31,27 @@ export function PreviewStep({
   const hasNothingNew =
     rowGroups.duplicates.length > 0 && rowGroups.all.every((row) => ['duplicate', 'invalid'].includes(row.status));
 
+  function renderDefaultButton() {
+    if (rowGroups.ready.length === 0) {
+      return <Button label={t('file.change')} icon={faFolderOpen} variant="tonal" onPress={onRestart} />;
+    }
+    return (
+      <Button
+        label={selectedCount > 0 ? translateCount(`${kind}.submit`, selectedCount) : t('preview.nothingSelected')}
+        icon={faFileImport}
+        isDisabled={selectedCount === 0}
+        onPress={() => onSave(rowGroups)}
+      />
+    );
+  }
+
   return (
     <Screen
       isScrollable={false}
       title={t(`${kind}.title`)}
       subtitle={fileName}
       headerTrailing={<IconButton icon={faFolderOpen} label={t('file.change')} variant="header" onPress={onRestart} />}
-      footer={
-        mainButton ?? (
-          <Button
-            label={selectedCount > 0 ? translateCount(`${kind}.submit`, selectedCount) : t('preview.nothingSelected')}
-            icon={faFileImport}
-            isDisabled={selectedCount === 0}
-            onPress={() => onSave(rowGroups)}
-          />
-        )
-      }
+      footer={mainButton ?? renderDefaultButton()}
     >
       <PreviewList
         rowGroups={rowGroups}
