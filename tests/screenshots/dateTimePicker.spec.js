@@ -1,6 +1,6 @@
+import { captureScreen } from './captureScreen';
 import { pressButton } from '../support/browser/buttons';
 import { expect, test } from '../support/browser/fixtures';
-import { captureScreen } from './captureScreen';
 
 test("the browser's date picker", async ({ openDevice, t }) => {
   const device = await openDevice({ session: 'sample' });
