@@ -30,7 +30,7 @@ export function WelcomeScreen({ navigation }) {
 
   return (
     <ScrollView bounces={false} contentContainerStyle={[styles.screen, isWideLayout && styles.wideScreen]}>
-      <View style={[styles.hero, { paddingTop: insets.top }]}>
+      <View style={[styles.hero, isWideLayout && styles.wideHero, { paddingTop: insets.top }]}>
         <WelcomeArtwork style={styles.artwork} />
         <View style={[styles.introduction, isWideLayout && styles.wideIntroduction]}>
           <Logo size={56} />

@@ -7,6 +7,7 @@ export const createStyles = (colors) =>
   StyleSheet.create({
     screen: { flexGrow: 1, backgroundColor: colors.surface },
     wideScreen: { flexDirection: 'row' },
+    wideHero: { flex: 1 },
     hero: { flexGrow: 1, justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: brandColors.green },
     artwork: { position: 'absolute', top: 0, right: 0, width: '90%', height: '62%' },
     introduction: { gap: spacing.sm, maxWidth: 560, padding: spacing.xxl, paddingBottom: spacing.xxxl },
