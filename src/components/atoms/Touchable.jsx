@@ -8,7 +8,9 @@ export function Touchable({ onPress, isDisabled = false, role = 'button', style,
     <Pressable
       role={role}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={() => {
+        onPress();
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
       {...pressableProps}
     />
