@@ -11,6 +11,8 @@ export const MIN_VERTEX_COUNT = 3;
 export const MAX_WALK_ACCURACY_METERS = 20;
 
 const MIN_WALK_SPACING_METERS = 5;
+const MAX_OVERSHOOT_VERTEX_COUNT = 15;
+const MAX_OVERSHOOT_RATIO = 0.2;
 
 /** The least area that does not round to 0.00 ha. */
 const MIN_AREA_HA = 0.005;
@@ -128,4 +130,19 @@ export function appendWalkFix(vertices, fix) {
   const isAccurate = fix.accuracyMeters <= MAX_WALK_ACCURACY_METERS;
   const isRepeated = vertices.length > 0 && calculatePathDistance(fix, vertices) < MIN_WALK_SPACING_METERS;
   return isAccurate && !isRepeated ? [...vertices, convertToVertex(fix)] : vertices;
+}
+
+/**
+ * GPS drift lets a walk pass its start beside the first edge, so that the ring crosses itself. Returns vertices without
+ * the few last ones that cause this, or the same array if the ring is valid or crosses itself elsewhere.
+ */
+export function trimWalkOvershoot(vertices) {
+  const maxTrimCount = Math.min(MAX_OVERSHOOT_VERTEX_COUNT, vertices.length * MAX_OVERSHOOT_RATIO);
+  for (let trimCount = 0; trimCount < maxTrimCount; trimCount += 1) {
+    const remainingVertices = trimCount === 0 ? vertices : vertices.slice(0, -trimCount);
+    if (!findBoundaryError(buildBoundary(remainingVertices))) {
+      return remainingVertices;
+    }
+  }
+  return vertices;
 }

@@ -1,7 +1,14 @@
 import { SQUARE_CORNERS } from '@tests/support/factories';
 import { buildFix, buildPolygon, buildRing, buildSquareRing } from '@tests/support/fieldGeometry';
 
-import { appendWalkFix, buildBoundary, findBoundaryError, insertIntoNearestEdge, splitBoundary } from './boundaries';
+import {
+  appendWalkFix,
+  buildBoundary,
+  findBoundaryError,
+  insertIntoNearestEdge,
+  splitBoundary,
+  trimWalkOvershoot,
+} from './boundaries';
 import { calculateAreaHa } from './geometry';
 import { MAX_BOUNDARY_VERTEX_COUNT } from './limits';
 
@@ -111,5 +118,28 @@ describe('appendWalkFix', () => {
 
     expect(findBoundaryError(boundary)).toBeNull();
     expect(Math.abs(calculateAreaHa(boundary) - 1)).toBeLessThanOrEqual(0.03);
+  });
+});
+
+describe('trimWalkOvershoot', () => {
+  test('removes the vertices that cross the first edge after a full lap', () => {
+    const lapOffsets = [
+      [0, 0],
+      [100, 0],
+      [100, 50],
+      [100, 100],
+      [50, 100],
+      [0, 100],
+      [0, 70],
+      [0, 40],
+      [0, 10],
+    ];
+    const vertices = buildRing([...lapOffsets, [20, -6]]).slice(0, -1);
+
+    expect(trimWalkOvershoot(vertices)).toEqual(vertices.slice(0, -1));
+  });
+
+  test('does not remove a corner to resolve a crossing', () => {
+    expect(trimWalkOvershoot([A, C, B, D])).toEqual([A, C, B, D]);
   });
 });

@@ -4,6 +4,7 @@ import MapView, { Circle, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import { ZoomHint } from '@components/molecules/ZoomHint';
 import { listSymbols, NO_INSETS } from '@components/organisms/mapProps';
+import { useFocusOverride } from '@components/organisms/useFocusOverride';
 import { useTheme } from '@context/ThemeContext';
 import { getMetersPerDegree, padBounds } from '@domain/bounds';
 import { findContainingField, findFieldsInBounds } from '@domain/fieldIndex';
@@ -16,7 +17,7 @@ import {
   getEventPosition,
 } from './coordinates';
 import { DraftOverlay } from './DraftOverlay';
-import { FieldPolygon } from './FieldPolygon';
+import { FieldPolygons } from './FieldPolygons';
 import { SymbolMarker } from './SymbolMarker';
 
 /** Each polygon is a native view. */
@@ -47,13 +48,15 @@ export function GoogleMap(mapProps) {
   const viewport = useMemo(() => buildViewport(region, uncoveredWidth), [region, uncoveredWidth]);
   const visibleFields = useMemo(() => findFieldsInBounds(fields, viewport.bounds, MAX_FIELD_COUNT), [fields, viewport]);
 
-  // Android throws if the camera is fitted to bounds before the map has a size.
-  const canMoveCamera = isReady && width > 0;
+  const { isOverridden, startUserMove } = useFocusOverride(focusBounds, mapProps.onUserMove);
+
+  // On Android, fitting bounds throws before the map has a size, and a change of padding cancels the animation.
+  const canMoveCamera = isReady && width > 0 && !isOverridden;
   useEffect(() => {
     if (canMoveCamera) {
       mapRef.current.animateToRegion(convertBoundsToRegion(focusBounds), CAMERA_DURATION_MS);
     }
-  }, [canMoveCamera, focusBounds]);
+  }, [canMoveCamera, focusBounds, insets.top, insets.bottom, insets.left]);
 
   function handleMapReady() {
     setIsReady(true);
@@ -97,21 +100,16 @@ export function GoogleMap(mapProps) {
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         onMapReady={handleMapReady}
         onPress={handleMapPress}
-        onRegionChangeStart={(_region, { isGesture }) => isGesture && mapProps.onUserMove?.()}
+        onRegionChangeStart={(_region, { isGesture }) => isGesture && startUserMove()}
         onRegionChangeComplete={(nextRegion) => setRegion(nextRegion)}
       >
-        {visibleFields
-          .filter((field) => field.boundary)
-          .map((field) => (
-            <FieldPolygon
-              key={field.id}
-              field={field}
-              appearance={mapProps.getFieldAppearance(field)}
-              isSelected={field.id === mapProps.selectedFieldId}
-              mapColors={mapColors}
-              onPress={onFieldPress}
-            />
-          ))}
+        <FieldPolygons
+          fields={visibleFields}
+          getFieldAppearance={mapProps.getFieldAppearance}
+          selectedFieldId={mapProps.selectedFieldId}
+          mapColors={mapColors}
+          onFieldPress={onFieldPress}
+        />
         {position && radiusMeters > 0 && (
           <Circle
             testID="radius-ring"

@@ -4,6 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { fitCamera, getUncoveredCenter, zoomCamera } from './camera';
+import { useFocusOverride } from '../useFocusOverride';
 
 const REDRAW_DELAY_MS = 60;
 const MAX_REDRAW_DELAY_MS = 300;
@@ -27,9 +28,7 @@ export function useCamera({ focusBounds, size, insets, onUserMove }) {
   const [drawnCamera, setDrawnCamera] = useState(focusCamera);
   const scheduleRedraw = useDebouncedCallback(setDrawnCamera, REDRAW_DELAY_MS, { maxWait: MAX_REDRAW_DELAY_MS });
 
-  // Once the user has moved away from focusBounds, a change of size or insets must not return there.
-  const [overriddenBounds, setOverriddenBounds] = useState(null);
-  const isOverridden = overriddenBounds === focusBounds;
+  const { isOverridden, startUserMove } = useFocusOverride(focusBounds, onUserMove);
 
   useEffect(() => {
     if (!isOverridden && camera.get() !== focusCamera) {
@@ -45,11 +44,6 @@ export function useCamera({ focusBounds, size, insets, onUserMove }) {
       }
     },
   );
-
-  function startUserMove() {
-    setOverriddenBounds(focusBounds);
-    onUserMove?.();
-  }
 
   function zoomBy(factor, focalPoint = getUncoveredCenter(size, insets)) {
     startUserMove();

@@ -54,11 +54,19 @@ export function BoundaryEditor({
     draft.handleMapPress(tappedPosition);
   }
 
-  function toggleWalking() {
+  function locateDevice() {
+    focus.focusPosition();
+    if (!position) {
+      positionState.enableLocation();
+    }
+  }
+
+  function stopWalking() {
     if (walkBounds) {
       focus.showBounds(walkBounds);
     }
-    setIsWalking(!isWalking);
+    draft.finishWalk();
+    setIsWalking(false);
   }
 
   return (
@@ -71,7 +79,13 @@ export function BoundaryEditor({
       footer={
         <View style={styles.footer}>
           <BoundaryHint draft={draft} isWalking={isWalking} positionState={positionState} />
-          <BoundaryToolbar draft={draft} isWalking={isWalking} onToggleWalking={toggleWalking} onDone={onClose} />
+          <BoundaryToolbar
+            draft={draft}
+            isWalking={isWalking}
+            onStartWalking={() => setIsWalking(true)}
+            onStopWalking={stopWalking}
+            onDone={onClose}
+          />
         </View>
       }
       onBack={onClose}
@@ -89,7 +103,9 @@ export function BoundaryEditor({
           {draft.canUndo && (
             <MapButton icon={faRotateLeft} label={t('actions.undo')} color="onSurface" onPress={draft.undoChange} />
           )}
-          {position && <MapButton icon={faLocationCrosshairs} label={t('view.locate')} onPress={focus.focusPosition} />}
+          {(position || positionState.canEnableLocation) && (
+            <MapButton icon={faLocationCrosshairs} label={t('view.locate')} onPress={locateDevice} />
+          )}
         </Row>
       )}
     </Screen>

@@ -10,16 +10,16 @@ import { Row } from '@components/atoms/Row';
 
 import { ToolButton } from './ToolButton';
 
-export function BoundaryToolbar({ draft, isWalking, onToggleWalking, onDone }) {
+export function BoundaryToolbar({ draft, isWalking, onStartWalking, onStopWalking, onDone }) {
   const { t } = useTranslation('map');
   const isEmpty = draft.vertexCount === 0;
   if (isWalking) {
-    return <Button label={t('editor.stopWalking')} icon={faStop} onPress={onToggleWalking} />;
+    return <Button label={t('editor.stopWalking')} icon={faStop} onPress={onStopWalking} />;
   }
 
   return (
     <Row>
-      <ToolButton icon={faPersonWalking} label={t('editor.walk')} onPress={onToggleWalking} />
+      {!draft.isFinished && <ToolButton icon={faPersonWalking} label={t('editor.walk')} onPress={onStartWalking} />}
       {draft.hasSelection ? (
         <ToolButton
           icon={faCircleMinus}

@@ -7,6 +7,7 @@ import {
   measureBoundary,
   MIN_VERTEX_COUNT,
   splitBoundary,
+  trimWalkOvershoot,
 } from '@domain/boundaries';
 import { convertToVertex } from '@domain/geometry';
 
@@ -74,6 +75,7 @@ export function useBoundaryDraft(boundary, onChange) {
     areaHa,
     boundaryError,
     vertexCount: vertices.length,
+    isFinished,
     hasSelection: selectedIndex !== null,
     canUndo: history.length > 0,
     mapDraft: {
@@ -88,6 +90,7 @@ export function useBoundaryDraft(boundary, onChange) {
     },
     handleMapPress,
     addWalkFix: (fix) => commitVertices(appendWalkFix(vertices, fix)),
+    finishWalk: () => commitVertices(trimWalkOvershoot(vertices)),
     removeSelectedVertex: () => commitVertices(vertices.toSpliced(selectedIndex, 1)),
     clearVertices: () => commitVertices([]),
     undoChange,

@@ -15,6 +15,8 @@ import { useOpenScreen } from '@hooks/useOpenScreen';
 import { useTable } from '@hooks/useRecords';
 import { sizes, spacing } from '@themes/layout';
 
+import { PositionNotice } from '../shared/PositionNotice';
+
 /** The next step in a workspace without fields. */
 export function EmptyWorkspaceCard({ positionState }) {
   const { t } = useTranslation('map');
@@ -49,7 +51,10 @@ export function EmptyWorkspaceCard({ positionState }) {
           />
         </>
       )}
-      {positionState.canEnableLocation && (
+      {positionState.positionStatus === 'denied' && (
+        <PositionNotice positionState={positionState} purpose={t('location.mapPurpose')} />
+      )}
+      {positionState.positionStatus === 'undetermined' && (
         <Button
           label={t('location.enable')}
           icon={faLocationArrow}

@@ -1,9 +1,12 @@
+import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Column } from '@components/atoms/Column';
+import { FieldsIllustration } from '@components/atoms/FieldsIllustration';
 import { useStyles, useTheme } from '@context/ThemeContext';
 import { useWorkspace } from '@context/WorkspaceContext';
 import { usePosition } from '@hooks/usePosition';
@@ -56,7 +59,8 @@ export function MapScreen({ route }) {
   const [screenHeight, setScreenHeight] = useState(useWindowDimensions().height);
   const [sheetHeight, setSheetHeight] = useState(ESTIMATED_SHEET_HEIGHT);
 
-  const isSatellite = hasTiles && mapType === 'satellite';
+  const hasMapContent = Boolean(positionState.position ?? mapState.workspacePosition);
+  const isSatellite = hasMapContent && hasTiles && mapType === 'satellite';
   const { isRadiusOpen } = mapState;
   const insets = calculateInsets({ isWideLayout, isRadiusOpen, safeAreaTop, screenHeight, sheetHeight });
 
@@ -66,19 +70,25 @@ export function MapScreen({ route }) {
       onLayout={({ nativeEvent }) => setScreenHeight(nativeEvent.layout.height || screenHeight)}
     >
       {isFocused && !isSampleMode && <StatusBar style={isDark || isSatellite ? 'light' : 'dark'} />}
-      <WorkspaceMap
-        getFieldAppearance={getFieldAppearance}
-        focusBounds={mapState.focus.focusBounds}
-        insets={insets}
-        selectedFieldId={mapState.selectedField?.id}
-        position={positionState.position}
-        radiusMeters={mapState.radiusMeters}
-        onFieldPress={mapState.selectField}
-        onPress={mapState.goBack}
-        onUserMove={mapState.focus.stopFollowing}
-        onTileSupportChange={setHasTiles}
-      />
-      {(isWideLayout || !isRadiusOpen) && (
+      {hasMapContent ? (
+        <WorkspaceMap
+          getFieldAppearance={getFieldAppearance}
+          focusBounds={mapState.focus.focusBounds}
+          insets={insets}
+          selectedFieldId={mapState.selectedField?.id}
+          position={positionState.position}
+          radiusMeters={mapState.radiusMeters}
+          onFieldPress={mapState.selectField}
+          onPress={mapState.goBack}
+          onUserMove={mapState.focus.stopFollowing}
+          onTileSupportChange={setHasTiles}
+        />
+      ) : (
+        <Column align="center" justify="center" style={[styles.overlay, insets]}>
+          <FieldsIllustration icon={faLocationDot} />
+        </Column>
+      )}
+      {hasMapContent && (isWideLayout || !isRadiusOpen) && (
         <MapControls
           mapState={mapState}
           positionState={positionState}

@@ -11,7 +11,7 @@ import { FieldCard } from './FieldCard';
 import { createStyles } from './MapScreen.styles';
 import { NearbyFields } from './NearbyFields';
 
-/** The cards that stand beside the map in the wide layout. */
+/** The cards that stand beside the map in the wide layout. The field's card is last, so that no row moves. */
 export function MapSidePanel({ mapState, positionState }) {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
@@ -24,6 +24,15 @@ export function MapSidePanel({ mapState, positionState }) {
 
   return (
     <View style={[styles.overlay, styles.sidePanel, { top }]}>
+      {mapState.hasFields ? (
+        <View style={styles.sideList}>
+          <NearbyFields List={FlatList} mapState={mapState} positionState={positionState} />
+        </View>
+      ) : (
+        <View style={styles.sideCard}>
+          <EmptyWorkspaceCard positionState={positionState} />
+        </View>
+      )}
       {field && (
         <View style={styles.sideCard}>
           <FieldCard
@@ -32,15 +41,6 @@ export function MapSidePanel({ mapState, positionState }) {
             isCurrent={field === mapState.currentField}
             dismissButton={closeButton}
           />
-        </View>
-      )}
-      {mapState.hasFields ? (
-        <View style={styles.sideList}>
-          <NearbyFields List={FlatList} mapState={mapState} positionState={positionState} />
-        </View>
-      ) : (
-        <View style={styles.sideCard}>
-          <EmptyWorkspaceCard positionState={positionState} />
         </View>
       )}
     </View>

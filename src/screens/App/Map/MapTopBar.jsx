@@ -16,11 +16,12 @@ export function MapTopBar({ mapState, positionState, left }) {
   const { isWideLayout } = useTheme();
   const styles = useStyles(createStyles);
   const { top } = useSafeAreaInsets();
+  const hasRadiusButton = mapState.hasFields || positionState.positionStatus === 'denied';
 
   return (
     <View style={[styles.overlay, styles.topBar, { top, left }]}>
-      <Row justify={mapState.hasFields ? 'space-between' : 'flex-end'} style={styles.topRow}>
-        {mapState.hasFields && (
+      <Row justify={hasRadiusButton ? 'space-between' : 'flex-end'} style={styles.topRow}>
+        {hasRadiusButton && (
           <RadiusButton
             position={positionState.position}
             radiusMeters={mapState.radiusMeters}
