@@ -1,11 +1,9 @@
 import { PhotoViewerScreen } from '@screens/App/Photos/PhotoViewerScreen';
-import { ConflictScreen } from '@screens/App/Sync/ConflictScreen';
-import { FailedItemScreen } from '@screens/App/Sync/FailedItemScreen';
+import { BlockedItemScreen } from '@screens/App/Sync/BlockedItemScreen';
 import { SyncStatusScreen } from '@screens/App/Sync/SyncStatusScreen';
 
 export const syncRoutes = {
   SyncStatus: SyncStatusScreen,
-  Conflict: ConflictScreen,
-  FailedItem: FailedItemScreen,
+  BlockedItem: BlockedItemScreen,
   PhotoViewer: PhotoViewerScreen,
 };

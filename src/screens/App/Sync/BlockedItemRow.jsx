@@ -30,7 +30,7 @@ export function BlockedItemRow({ syncItem, laterItemCount }) {
       title={title}
       subtitle={reason}
       leading={<IconTile icon={conflict ? faCodeCompare : faCircleExclamation} tone="error" />}
-      onPress={() => openScreen(conflict ? 'Conflict' : 'FailedItem', { recordId: syncItem.recordId })}
+      onPress={() => openScreen('BlockedItem', { recordId: syncItem.recordId })}
     >
       {laterItemCount > 0 && (
         <AppText variant="caption" color="warning">

@@ -15,6 +15,7 @@ import { createSyncQueueRepository } from '@repositories/syncQueueRepository';
 import { listChildItems } from '@sync/dependencies';
 
 import { describeRecord } from './describeRecord';
+import { useDiscardQuestion } from './useDiscardQuestion';
 
 function NewParentPicker({ syncItem: { table, recordId }, ...pickerProps }) {
   const { t } = useTranslation('sync');

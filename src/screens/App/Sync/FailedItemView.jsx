@@ -13,7 +13,6 @@ import { useFormatters } from '@context/FormattersContext';
 import { useAction } from '@hooks/useAction';
 import { useIsOwner } from '@hooks/useMembership';
 import { useOpenScreen } from '@hooks/useOpenScreen';
-import { useRecords } from '@hooks/useRecords';
 import { useRepository } from '@hooks/useRepository';
 import { translateErrorCode } from '@i18n/errorMessages';
 import { joinDetails } from '@i18n/joinDetails';
@@ -26,7 +25,6 @@ import { ChangeList } from './ChangeList';
 import { describeRecord } from './describeRecord';
 import { DiscardItemButton } from './DiscardItemButton';
 import { findEditorRoute } from './editorRoutes';
-import { useBlockedItem } from './useBlockedItem';
 import { useShareChanges } from './useShareChanges';
 
 function listChanges(syncItem) {
@@ -35,10 +33,9 @@ function listChanges(syncItem) {
   return mergeValues(table, { base: baseValues, mine, theirs: baseValues }).differences;
 }
 
-function FailedItemView({ syncItem }) {
+export function FailedItemView({ syncItem, records }) {
   const { t } = useTranslation('sync');
   const { formatDateTime } = useFormatters();
-  const records = useRecords();
   const editorRoute = findEditorRoute(records, syncItem, useIsOwner());
   const { retryItem } = useRepository(createSyncQueueRepository);
   const runAction = useAction();
@@ -89,10 +86,4 @@ function FailedItemView({ syncItem }) {
       <ChangeList title={t('changes.mine')} table={syncItem.table} differences={changes} side="mine" />
     </Screen>
   );
-}
-
-export function FailedItemScreen({ route }) {
-  const syncItem = useBlockedItem(route.params.recordId);
-
-  return syncItem ? <FailedItemView syncItem={syncItem} /> : null;
 }
