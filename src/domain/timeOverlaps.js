@@ -1,57 +1,74 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
-import { compareStrings, groupBy } from './collections';
+import { groupBy } from './collections';
 import { calculateCoveredMilliseconds, getSpan, isOpen } from './timeLines';
 
-/**
- * Lists the closed lines of workEntries that reach into the period of timeLines. UTC instants sort as text, so a scan
- * of the whole workspace parses no date outside that period.
- */
-function listCandidates(timeLines, workEntries) {
-  const periodStartAt = timeLines.map((timeLine) => timeLine.startAt).sort(compareStrings)[0];
-  const periodEndAt = timeLines
-    .map((timeLine) => timeLine.endAt)
-    .sort(compareStrings)
-    .at(-1);
+const DATE_LENGTH = 'YYYY-MM-DD'.length;
 
-  const candidates = [];
-  for (const workEntry of workEntries) {
-    for (const timeLine of workEntry.timeLines) {
-      if (timeLine.startAt <= periodEndAt && !isOpen(timeLine) && timeLine.endAt >= periodStartAt) {
-        candidates.push({ workEntry, timeLine, span: getSpan(timeLine) });
+function getUtcDate(instant) {
+  return instant.slice(0, DATE_LENGTH);
+}
+
+/** Lists the UTC dates that a closed line touches. For the usual line within one day it parses nothing. */
+function listUtcDates({ startAt, endAt }) {
+  const dates = [getUtcDate(startAt)];
+  while (dates.at(-1) < getUtcDate(endAt)) {
+    dates.push(getUtcDate(new Date(Date.parse(dates.at(-1)) + millisecondsInDay).toISOString()));
+  }
+  return dates;
+}
+
+/** Returns a Map from resourceId to a Map from UTC date to the closed lines of workEntries on that date. */
+function indexLines(workEntries) {
+  const datedLines = workEntries.flatMap((workEntry) =>
+    workEntry.timeLines
+      .filter((timeLine) => !isOpen(timeLine))
+      .flatMap((timeLine) => listUtcDates(timeLine).map((date) => ({ date, workEntry, timeLine }))),
+  );
+  const linesByResourceId = groupBy(datedLines, ({ timeLine }) => timeLine.resourceId);
+  return new Map([...linesByResourceId].map(([resourceId, lines]) => [resourceId, groupBy(lines, ({ date }) => date)]));
+}
+
+/** UTC instants sort as text. Lines that share several days meet on each, and count on the first. */
+function isFirstOverlapDate(date, first, second) {
+  const laterStartAt = first.startAt > second.startAt ? first.startAt : second.startAt;
+  return laterStartAt < first.endAt && laterStartAt < second.endAt && laterStartAt.startsWith(date);
+}
+
+function calculateSharedMinutes(first, second) {
+  return Math.floor(calculateCoveredMilliseconds(getSpan(first), [getSpan(second)]) / millisecondsInMinute);
+}
+
+function findLineOverlaps(otherWorkEntry, otherTimeLine, linesByDate) {
+  const overlaps = [];
+  for (const date of listUtcDates(otherTimeLine)) {
+    for (const { workEntry, timeLine } of linesByDate.get(date) ?? []) {
+      if (timeLine.id !== otherTimeLine.id && isFirstOverlapDate(date, timeLine, otherTimeLine)) {
+        const minutes = calculateSharedMinutes(timeLine, otherTimeLine);
+        overlaps.push({ workEntry, timeLine, otherWorkEntry, otherTimeLine, minutes });
       }
     }
   }
-  return candidates;
-}
-
-function findLineOverlaps({ workEntry, timeLine }, candidates) {
-  const span = getSpan(timeLine);
-  return candidates
-    .filter((candidate) => candidate.span.start < span.end && candidate.span.end > span.start)
-    .filter((candidate) => candidate.workEntry.id !== workEntry.id || candidate.timeLine.id !== timeLine.id)
-    .map((candidate) => ({
-      workEntry,
-      timeLine,
-      otherWorkEntry: candidate.workEntry,
-      otherTimeLine: candidate.timeLine,
-      minutes: Math.floor(calculateCoveredMilliseconds(span, [candidate.span]) / millisecondsInMinute),
-    }))
-    .filter((overlap) => overlap.minutes > 0);
+  return overlaps;
 }
 
 /**
  * Lists where a closed line of checkedWorkEntries shares at least a minute with another line of the same person or
- * machine in allWorkEntries. It iterates allWorkEntries once, so check a whole list in one call.
+ * machine in allWorkEntries, in the order of those other lines. It scans them once, so check a whole list in one call.
  */
 export function findOverlaps(checkedWorkEntries, allWorkEntries) {
-  const checkedLines = checkedWorkEntries.flatMap((workEntry) =>
-    workEntry.timeLines.filter((timeLine) => !isOpen(timeLine)).map((timeLine) => ({ workEntry, timeLine })),
-  );
-  if (checkedLines.length === 0) {
+  const lineIndex = indexLines(checkedWorkEntries);
+  if (lineIndex.size === 0) {
     return [];
   }
-  const timeLines = checkedLines.map(({ timeLine }) => timeLine);
-  const candidates = groupBy(listCandidates(timeLines, allWorkEntries), ({ timeLine }) => timeLine.resourceId);
-  return checkedLines.flatMap((line) => findLineOverlaps(line, candidates.get(line.timeLine.resourceId) ?? []));
+  const overlaps = [];
+  for (const otherWorkEntry of allWorkEntries) {
+    for (const otherTimeLine of otherWorkEntry.timeLines) {
+      const linesByDate = lineIndex.get(otherTimeLine.resourceId);
+      if (linesByDate && !isOpen(otherTimeLine)) {
+        overlaps.push(...findLineOverlaps(otherWorkEntry, otherTimeLine, linesByDate));
+      }
+    }
+  }
+  return overlaps.filter((overlap) => overlap.minutes > 0);
 }

@@ -23,7 +23,17 @@ test('reports both lines of an overlap within one entry', () => {
   const timeLines = [...morningEntry.timeLines, ...buildEntryBetween('11:30', '13:00').timeLines];
   const workEntry = buildWorkEntry({ timeLines });
 
-  expect(findOverlaps([workEntry], [workEntry]).map((overlap) => overlap.timeLine)).toEqual(timeLines);
+  expect(findOverlaps([workEntry], [workEntry]).map((overlap) => overlap.otherTimeLine)).toEqual(timeLines);
+});
+
+test('reports lines that share several days once', () => {
+  const workEntry = buildEntryBetween('08:00', '08:00', { endAt: '2026-07-17T06:00:00Z' });
+  const otherWorkEntry = buildEntryBetween('08:00', '08:00', {
+    startAt: '2026-07-15T23:00:00Z',
+    endAt: '2026-07-16T01:00:00Z',
+  });
+
+  expect(findOverlaps([workEntry], [workEntry, otherWorkEntry])).toMatchObject([{ minutes: 120 }]);
 });
 
 test.each([

@@ -6,6 +6,7 @@ import { listRunningWork } from '@domain/workEntryRules';
 
 import { useMembership } from './useMembership';
 import { getOrderDetails } from './useOrderDetails';
+import { useStopQuestion } from './useStopQuestion';
 
 /**
  * Returns askToSwitchWork(startedWorkEntryId), which offers to stop the user's other running work. It resolves to the
@@ -16,6 +17,16 @@ export function useSwitchWorkQuestion() {
   const { replica } = useWorkspace();
   const { userId } = useMembership();
   const requestConfirmation = useConfirmation();
+  const confirmStop = useStopQuestion();
+
+  async function confirmStops(workEntries) {
+    for (const { id, timeLines } of workEntries) {
+      if (!(await confirmStop(id, timeLines))) {
+        return false;
+      }
+    }
+    return true;
+  }
 
   return async (startedWorkEntryId) => {
     const records = replica.getRecords();
@@ -30,9 +41,9 @@ export function useSwitchWorkQuestion() {
       confirmLabel: t('switchWork.confirm'),
       alternativeLabel: t('switchWork.keepBoth'),
     });
-    if (!answer) {
-      return null;
+    if (answer === 'alternative') {
+      return [];
     }
-    return answer === 'alternative' ? [] : otherWork.map(({ id }) => id);
+    return answer && (await confirmStops(otherWork)) ? otherWork.map(({ id }) => id) : null;
   };
 }

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@components/atoms/Chip';
-import { Row } from '@components/atoms/Row';
+import { ChipBar } from '@components/molecules/ChipBar';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { CardList } from '@components/organisms/CardList';
 import { useFormatters } from '@context/FormattersContext';
@@ -47,19 +47,18 @@ export function MyEntriesScreen() {
 
   return (
     <TabScreen title={t('myEntries.title')} maxWidth={sizes.formWidth} isScrollable={false}>
+      <ChipBar>
+        {FILTERS.map((filter) => (
+          <Chip
+            key={filter}
+            label={t(`myEntries.filters.${filter}`)}
+            isSelected={filter === activeFilter}
+            onPress={() => setActiveFilter(filter)}
+          />
+        ))}
+      </ChipBar>
       <CardList
-        header={
-          <Row isWrapping>
-            {FILTERS.map((filter) => (
-              <Chip
-                key={filter}
-                label={t(`myEntries.filters.${filter}`)}
-                isSelected={filter === activeFilter}
-                onPress={() => setActiveFilter(filter)}
-              />
-            ))}
-          </Row>
-        }
+        key={activeFilter}
         sections={sections}
         renderItem={(workEntry) => <WorkEntryRow workEntry={workEntry} />}
         emptyState={

@@ -14,9 +14,9 @@ const runningEntry = buildWorkerEntry({
   timeLines: [buildTimeLineBetween('07:00', '07:00', { resourceId: driver.id, endAt: null })],
 });
 
-async function startSecondJob() {
+async function startSecondJob(workEntry = runningEntry) {
   const mowingOrder = buildOrder({ customerId: customer.id, taskTemplateId: mowing.id, plannedDate: TODAY });
-  await renderRecordTab({ taskTemplates: [baling, mowing], orders: [order, mowingOrder], workEntries: [runningEntry] });
+  await renderRecordTab({ taskTemplates: [baling, mowing], orders: [order, mowingOrder], workEntries: [workEntry] });
   await pressLabel('Start Mowing · Hof Birkenweg');
 }
 
@@ -51,6 +51,15 @@ test('starting another job can keep both running', async () => {
   await pressLabel('Back');
 
   expect(await screen.findAllByLabelText(/^Stop .* Hof Birkenweg/)).toHaveLength(2);
+});
+
+test('starting another job asks about a timer that was forgotten for more than 24 hours', async () => {
+  const timeLines = [{ ...runningEntry.timeLines[0], startAt: '2026-07-13T05:00:00Z' }];
+  await startSecondJob({ ...runningEntry, timeLines });
+
+  await pressText('Stop and start this job');
+
+  expect(await screen.findByText('Longer than 24 hours')).toBeOnTheScreen();
 });
 
 test('the timer bar on another tab opens the running entry', async () => {

@@ -1,13 +1,9 @@
 import { usePlatform } from '@context/PlatformContext';
-import { isLongerThanDay } from '@domain/timeLines';
-import { stopTimer } from '@domain/timers';
 import { useAction } from '@hooks/useAction';
-import { useOpenScreen } from '@hooks/useOpenScreen';
 import { useRepository } from '@hooks/useRepository';
+import { useStopQuestion } from '@hooks/useStopQuestion';
 import { useSwitchWorkQuestion } from '@hooks/useSwitchWorkQuestion';
 import { createTimerRepository } from '@repositories/timerRepository';
-
-import { useLongLineQuestion } from './useLongLineQuestion';
 
 function getIds(timeLines) {
   return timeLines.map(({ id }) => id);
@@ -18,8 +14,7 @@ export function useTimerControls(workEntryId) {
   const { haptics } = usePlatform();
   const repository = useRepository(createTimerRepository);
   const askToSwitchWork = useSwitchWorkQuestion();
-  const confirmLongLine = useLongLineQuestion();
-  const openScreen = useOpenScreen();
+  const confirmStop = useStopQuestion();
   const runAction = useAction();
 
   function runWithHaptics(writeTimers) {
@@ -38,12 +33,8 @@ export function useTimerControls(workEntryId) {
   }
 
   async function stopTimers(openLines) {
-    const longLine = openLines.map((timeLine) => stopTimer(timeLine, new Date())).find(isLongerThanDay);
-    if (longLine && !(await confirmLongLine(longLine))) {
-      openScreen('TimeLineEdit', { workEntryId, resourceId: longLine.resourceId, timeLineId: longLine.id });
-      return false;
-    }
-    return runWithHaptics(() => repository.stopTimers(workEntryId, getIds(openLines)));
+    const isConfirmed = await confirmStop(workEntryId, openLines);
+    return isConfirmed && runWithHaptics(() => repository.stopTimers(workEntryId, getIds(openLines)));
   }
 
   return {

@@ -15,6 +15,7 @@ export function PriceListRow({ row, kind }) {
       <Column flex={1}>
         <AppText variant={kind === 'total' ? 'title' : 'rowTitle'}>{row.item}</AppText>
         {kind === 'line' && <AppText variant="secondary">{joinDetails([row.quantity, row.rate])}</AppText>}
+        {Boolean(row.times) && <AppText variant="secondary">{row.times}</AppText>}
       </Column>
       <Column align="flex-end" style={styles.amounts}>
         <AppText

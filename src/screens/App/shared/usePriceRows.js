@@ -45,6 +45,7 @@ export function usePriceRows(workEntry) {
     rows: priceLines.map((priceLine) => ({
       id: priceLine.id,
       item: priceLine.record.name,
+      times: formatLineTimes(priceLine),
       rate: formatLineRate(priceLine),
       detail: joinDetails([formatLineTimes(priceLine), formatLineRate(priceLine)]),
       quantity: formatLineQuantity(priceLine),

@@ -14,7 +14,7 @@ export function OverlapWarning({ overlap: { workEntry, otherWorkEntry, minutes }
   return (
     <Row style={{ marginTop: spacing.xs }}>
       <Icon icon={faTriangleExclamation} color="warning" size={15} />
-      <AppText variant="label" color="warning">
+      <AppText variant="secondary" color="warning" numberOfLines={3}>
         {t(otherWorkEntry.id === workEntry.id ? 'time.overlapHere' : 'time.overlapElsewhere', { minutes, work: title })}
       </AppText>
     </Row>

@@ -26,7 +26,7 @@ export function TimeLineSummary({ timeLine, entryDate, overlaps }) {
       {isOpen(timeLine) ? (
         <TimerReading timeLine={timeLine} />
       ) : (
-        <Row isWrapping align="baseline">
+        <Row isWrapping align="baseline" style={{ rowGap: 0 }}>
           <AppText variant="timer">{formatDuration(minutes)}</AppText>
           {minutes >= minutesInHour && <AppText variant="secondaryAmount">{t('formats.minutes', { minutes })}</AppText>}
         </Row>

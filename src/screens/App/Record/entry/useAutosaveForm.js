@@ -9,34 +9,47 @@ import { translateValidationMessage } from '@i18n/errorMessages';
 const SAVE_STATES_BY_URGENCY = ['invalid', 'failed', 'saving'];
 
 /**
+ * @typedef {object} AutosaveInput
+ * @property {import('yup').Schema} schema
+ * @property {unknown} savedValue
+ * @property {(value: unknown) => Promise<void>} saveValue
+ * @property {boolean} [revertsWhenInvalid] Stores the value from before the edit again while the input is invalid.
+ */
+
+/**
  * A form that saves every valid change at once. Formik holds an input's value only from its first change until it is
  * saved and blurred. Otherwise the input shows savedValue, so a pulled change appears and is never written back.
  *
- * @param {Record<string, { schema: object, savedValue: unknown, saveValue: (value: unknown) => Promise<void> }>} inputs
+ * @param {Record<string, AutosaveInput>} inputs
  */
 export function useAutosaveForm(inputs) {
   const { t } = useTranslation();
   const runAction = useAction();
   const latestSaves = useRef({});
+  const valuesBeforeEdit = useRef({});
   const [saveStates, setSaveStates] = useState({});
   const inputNames = Object.keys(inputs);
   const { values, errors, setFieldValue } = useFormik({
     initialValues: {},
-    validationSchema: object(Object.fromEntries(inputNames.map((name) => [name, inputs[name].schema.notRequired()]))),
+    validationSchema: object(Object.fromEntries(inputNames.map((name) => [name, inputs[name].schema]))),
   });
 
   async function saveInput(name, value) {
-    const { schema, saveValue } = inputs[name];
-    if (!schema.notRequired().isValidSync(value)) {
+    const { schema, saveValue, revertsWhenInvalid } = inputs[name];
+    const isValid = schema.isValidSync(value);
+    if (!isValid && !revertsWhenInvalid) {
       return false;
     }
     setSaveStates((states) => ({ ...states, [name]: 'saving' }));
-    const isSaved = await runAction(() => saveValue(value));
+    const isSaved = await runAction(() => saveValue(isValid ? value : valuesBeforeEdit.current[name]));
     setSaveStates((states) => ({ ...states, [name]: isSaved ? 'saved' : 'failed' }));
-    return isSaved;
+    return isValid && isSaved;
   }
 
   function changeInput(name, value) {
+    if (!(name in values)) {
+      valuesBeforeEdit.current[name] = inputs[name].savedValue;
+    }
     setFieldValue(name, value);
     latestSaves.current[name] = saveInput(name, value);
   }

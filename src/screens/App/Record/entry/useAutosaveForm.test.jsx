@@ -60,6 +60,16 @@ test('refused text blocks Submit', async () => {
   expect(screen.getByText('Submit')).toBeOnTheScreen();
 });
 
+test('refused text leaves the earlier value stored, not its own valid beginning', async () => {
+  const app = await renderEntry({ areaHa: '800' });
+  await typeText('Area worked', '1,25');
+  await typeText('Area worked', '1,250');
+
+  await restartAndReopenEntry(app);
+
+  expect(await screen.findByLabelText('Area worked')).toHaveDisplayValue('800');
+});
+
 test('asks before refused text is left behind', async () => {
   await renderEntry();
   await typeText('Quantity of Diesel', '1,2,5');

@@ -9,7 +9,9 @@ import { useAutosaveForm } from './useAutosaveForm';
 /** An empty decimal input means zero. */
 function buildDecimalInput(schema, savedDecimal, saveDecimal) {
   return {
-    schema,
+    schema: schema.notRequired(),
+    // On the way to a refused "1,250", the keystrokes have stored 1.25, which the user never meant.
+    revertsWhenInvalid: true,
     savedValue: Number(savedDecimal) === 0 ? null : savedDecimal,
     saveValue: (decimal) => saveDecimal(decimal ?? '0'),
   };

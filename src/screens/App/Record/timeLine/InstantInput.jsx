@@ -18,6 +18,9 @@ import { createStyles } from './InstantInput.styles';
 
 const MIN_WIDTH = 130;
 
+/** "10:17" fits the card in the largest type, and "10:17 AM" does not. */
+const MAX_DISPLAY_LENGTH = 5;
+
 /** A large clock time over its date, each with the platform's picker. A null value is the end of an open timer. */
 export function InstantInput({ timeLabel, dateLabel, value, isInvalid, onChangeTime, onChangeDate }) {
   const { t } = useTranslation('record');
@@ -52,7 +55,10 @@ export function InstantInput({ timeLabel, dateLabel, value, isInvalid, onChangeT
             </AppText>
             <Icon icon={faClock} color="primary" size={16} />
           </Row>
-          <AppText variant={value ? 'display' : 'title'} color={value ? 'onSurface' : 'warning'}>
+          <AppText
+            variant={timeText.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+            color={value ? 'onSurface' : 'warning'}
+          >
             {timeText}
           </AppText>
         </Touchable>

@@ -8,6 +8,7 @@ import { getChangedTimes, getTimes, listCompanionLines, suggestTimes } from '@do
 import { manualTimesSchema } from '@domain/schemas/workEntrySchema';
 import { findResource, getResourceKind, isLongerThanDay, isOpen } from '@domain/timeLines';
 import { useForm } from '@hooks/useForm';
+import { useLongLineQuestion } from '@hooks/useLongLineQuestion';
 import { useOrderDetails } from '@hooks/useOrderDetails';
 import { useRecords } from '@hooks/useRecords';
 import { useRepository } from '@hooks/useRepository';
@@ -19,7 +20,6 @@ import { PauseInput } from './PauseInput';
 import { RemoveTimeLineButton } from './RemoveTimeLineButton';
 import { SpanInputs } from './SpanInputs';
 import { FormScreen } from '../../shared/FormScreen';
-import { useLongLineQuestion } from '../useLongLineQuestion';
 
 export function TimeLineForm({ workEntry, resourceId, timeLine }) {
   const { t } = useTranslation('record');

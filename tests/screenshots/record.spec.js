@@ -1,0 +1,151 @@
+import { buildRecordingWorkspace } from '@tests/support/recordingWorkspace';
+
+import { captureScreen } from './captureScreen';
+import { LONG_TASK_NAME } from './extremeOrderWorkspace';
+import { buildExtremeRecordWorkspace, LONG_PRODUCT_NAME, WORKSPACE_NOW } from './extremeRecordWorkspace';
+import { pressButton } from '../support/browser/buttons';
+import { expect, test } from '../support/browser/fixtures';
+import { replaceIds } from '../support/replaceIds';
+
+const WORKED_MS = (2 * 3600 + 5 * 60 + 14) * 1000;
+const WHOLE_ENTRY = { height: 1950 };
+
+async function openRecordTab(openDevice, session) {
+  const device = await openDevice({ session: 'signedOut', apiUrl: session.apiUrl });
+  await device.page.clock.setSystemTime(WORKSPACE_NOW);
+  await (session === 'sample' ? device.enterSample() : device.signIn(session));
+  await device.openTab('record');
+  return device;
+}
+
+function getInput({ page }, label) {
+  return page.getByRole('textbox', { name: label }).first();
+}
+
+async function startPlannedOrder(device, t) {
+  await pressButton(device, new RegExp(t('record:time.start', { name: '.*Hof Birkenweg' })));
+  await expect(getInput(device, t('record:area.worked'))).toBeVisible();
+  await device.page.clock.setSystemTime((await device.page.evaluate(() => Date.now())) + WORKED_MS);
+}
+
+test('a job with timers', async ({ openDevice, t }) => {
+  const device = await openRecordTab(openDevice, 'sample');
+  await captureScreen(device, 'RecordHome', 'default');
+
+  await startPlannedOrder(device, t);
+  await getInput(device, t('record:quantities.quantity', { name: '' })).fill('84');
+  await getInput(device, t('record:quantities.quantity', { name: '' })).blur();
+  await captureScreen(device, 'WorkEntry', 'runningWhole', WHOLE_ENTRY);
+  await captureScreen(device, 'WorkEntry', 'running');
+
+  await pressButton(device, t('record:entry.submit'));
+  await captureScreen(device, 'WorkEntry', 'stopTimersQuestion');
+
+  await pressButton(device, t('actions.cancel'));
+  await pressButton(device, t('record:time.pauseAll'));
+  await captureScreen(device, 'WorkEntry', 'paused');
+
+  await pressButton(device, t('record:time.resumeAll'));
+  await pressButton(device, t('actions.back'));
+  await captureScreen(device, 'RecordHome', 'running');
+
+  await pressButton(device, t('record:home.newRecord'));
+  await device.page.getByRole('radio', { name: 'Biohof Sonnenhang' }).first().click();
+  await captureScreen(device, 'NewRecord', 'withTimerBar');
+
+  await pressButton(device, t('record:newRecord.start'));
+  await captureScreen(device, 'NewRecord', 'switchWorkQuestion');
+});
+
+test('a job entered by hand', async ({ openDevice, t }) => {
+  const device = await openRecordTab(openDevice, 'sample');
+  const { page } = device;
+  await pressButton(device, t('record:home.newRecord'));
+  await getInput(device, t('actions.search')).fill('no such name');
+  await captureScreen(device, 'NewRecord', 'noMatches');
+
+  await pressButton(device, t('record:newRecord.makeOrder'));
+  await captureScreen(device, 'NewRecord', 'newOrder');
+
+  await page.getByRole('radio', { name: t('record:newRecord.existingOrder') }).click();
+  await page.getByRole('radio', { name: 'Hof Birkenweg' }).first().click();
+  await pressButton(device, t('record:newRecord.enterByHand'));
+  await captureScreen(device, 'WorkEntry', 'prefilled');
+
+  await pressButton(device, t('record:time.addResource'));
+  await captureScreen(device, 'WorkEntry', 'resourcePicker');
+
+  await pressButton(device, t('actions.cancel'));
+  await page.getByText(t('record:time.enterTimes')).first().click();
+  await captureScreen(device, 'TimeLineEdit', 'default');
+
+  await pressButton(device, `${t('record:timeLine.endAt')}:`);
+  await device.confirmDateTimePicker('01:15');
+  await captureScreen(device, 'TimeLineEdit', 'endBeforeStart');
+});
+
+test('my entries and my hours', async ({ openDevice, t }) => {
+  const device = await openRecordTab(openDevice, 'sample');
+  await pressButton(device, t('actions.seeAll'));
+  await captureScreen(device, 'MyEntries', 'default');
+
+  await pressButton(device, t('actions.back'));
+  await pressButton(device, t('record:myHours.weekTotal', { duration: '' }));
+  await captureScreen(device, 'MyHours', 'default');
+});
+
+test('entries that the office has seen', async ({ openDevice, seedCompany, t }) => {
+  const { worker } = await seedCompany(replaceIds(buildExtremeRecordWorkspace()));
+  const device = await openRecordTab(openDevice, worker);
+  await pressButton(device, LONG_TASK_NAME);
+  await pressButton(device, t('record:price.showBreakdown'));
+  await captureScreen(device, 'WorkEntry', 'returnedExtreme', { height: 2200 });
+
+  await pressButton(device, t('record:quantities.options', { name: LONG_PRODUCT_NAME }));
+  await captureScreen(device, 'WorkEntry', 'quantityOptions');
+
+  await pressButton(device, t('actions.done'));
+  await pressButton(device, t('actions.back'));
+  await pressButton(device, t('record:states.accepted'));
+  await captureScreen(device, 'WorkEntry', 'accepted');
+
+  await pressButton(device, t('actions.back'));
+  await pressButton(device, /^Hof Birkenweg/);
+  await pressButton(device, t('record:states.received'));
+  await captureScreen(device, 'WorkEntry', 'colleague');
+});
+
+test('offline, at level basic', async ({ openDevice, seedCompany, t }) => {
+  const { worker } = await seedCompany(replaceIds(buildExtremeRecordWorkspace('basic')));
+  const device = await openRecordTab(openDevice, worker);
+  await device.setAirplaneMode(true);
+  await startPlannedOrder(device, t);
+  await getInput(device, t('record:area.worked')).fill('1,2,5');
+  await captureScreen(device, 'WorkEntry', 'basicWithRefusedInput');
+
+  await pressButton(device, new RegExp(t('record:area.useRemaining', { area: '.*' })));
+  await pressButton(device, t('record:entry.submit'));
+  await pressButton(device, t('record:stopTimers.confirm'));
+  await captureScreen(device, 'RecordHome', 'offlineExtreme');
+
+  await device.page.getByText(t('record:states.pending'), { exact: true }).click();
+  await captureScreen(device, 'WorkEntry', 'pending');
+});
+
+test('a first day', async ({ openDevice, seedCompany }) => {
+  const { worker } = await seedCompany(replaceIds(buildRecordingWorkspace()));
+  const device = await openRecordTab(openDevice, worker);
+  await captureScreen(device, 'RecordHome', 'empty');
+});
+
+test('an owner without a staff record', async ({ openDevice, seedCompany, t }) => {
+  const { owner } = await seedCompany(replaceIds(buildExtremeRecordWorkspace()));
+  const device = await openRecordTab(openDevice, owner);
+  await pressButton(device, t('actions.seeAll'));
+  await pressButton(device, t('record:myEntries.filters.draft'));
+  await captureScreen(device, 'MyEntries', 'empty');
+
+  await pressButton(device, t('actions.back'));
+  await pressButton(device, t('record:myHours.weekTotal', { duration: '' }));
+  await captureScreen(device, 'MyHours', 'noStaffRecord');
+});
