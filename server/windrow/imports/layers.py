@@ -74,6 +74,5 @@ def build_feature(attributes: dict[str, str], polygon: Polygon | None) -> Import
         return ImportFeature(attributes=attributes, error=missing_error)
     if error := find_boundary_error(polygon):
         return ImportFeature(attributes=attributes, error=error)
-    rings = shapely.get_rings(shapely.remove_repeated_points(polygon))
-    boundary = ImportBoundary(coordinates=[shapely.get_coordinates(ring).tolist() for ring in rings])
+    boundary = ImportBoundary.model_validate_json(shapely.to_geojson(shapely.remove_repeated_points(polygon)))
     return ImportFeature(attributes=attributes, boundary=boundary)

@@ -23,7 +23,7 @@ def build_polygon(rings: Sequence[Any]) -> Polygon:
     try:
         shell, *holes = rings
         return Polygon(build_ring(shell), [build_ring(hole) for hole in holes if hole])
-    except (LookupError, OverflowError, TypeError, ValueError, shapely.GEOSException):
+    except (OverflowError, TypeError, ValueError, shapely.GEOSException):
         return Polygon()
 
 
