@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useStyles } from '@context/ThemeContext';
 
-import { createStyles } from './ListRow.styles';
+import { createStyles } from './AmountRow.styles';
 import { AppText } from '../atoms/AppText';
 import { Row } from '../atoms/Row';
 import { Touchable } from '../atoms/Touchable';
@@ -28,11 +28,11 @@ export function AmountRow({
       <Container style={styles.main} onPress={onPress} {...containerProps}>
         {leading}
         <View style={styles.texts}>
-          <Row align="flex-start" justify="space-between">
-            <AppText variant={isSubordinate ? 'body' : 'rowTitle'} numberOfLines={2}>
+          <Row isWrapping align="flex-start" style={styles.titleLine}>
+            <AppText variant={isSubordinate ? 'body' : 'rowTitle'} numberOfLines={2} style={styles.title}>
               {title}
             </AppText>
-            <AppText variant={isSubordinate ? 'secondaryAmount' : 'amount'} color="onSurface" style={{ flexShrink: 0 }}>
+            <AppText variant={isSubordinate ? 'secondaryAmount' : 'amount'} color="onSurface">
               {amountText}
             </AppText>
           </Row>

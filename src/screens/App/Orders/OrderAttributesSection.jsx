@@ -10,7 +10,7 @@ import { useIsOwner } from '@hooks/useMembership';
 import { useOpenScreen } from '@hooks/useOpenScreen';
 import { joinDetails } from '@i18n/joinDetails';
 
-export function OrderAttributesSection({ order, customer }) {
+export function OrderAttributesSection({ order, customer, taskTemplate }) {
   const { t } = useTranslation('orders');
   const { formatFullDate } = useFormatters();
   const openScreen = useOpenScreen();
@@ -30,8 +30,10 @@ export function OrderAttributesSection({ order, customer }) {
         onPress={() => openScreen('CustomerDetail', { customerId: customer.id })}
       />
       <ListRow
-        title={order.plannedDate ? formatFullDate(order.plannedDate) : t('detail.noDate')}
-        subtitle={t('plannedDate')}
+        title={taskTemplate.name}
+        subtitle={
+          order.plannedDate ? t('detail.plannedFor', { date: formatFullDate(order.plannedDate) }) : t('detail.noDate')
+        }
         leading={<IconTile icon={faCalendar} tone="neutral" isRound />}
       />
     </Section>

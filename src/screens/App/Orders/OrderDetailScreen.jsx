@@ -7,6 +7,7 @@ import { useFormatters } from '@context/FormattersContext';
 import { getNextStatus, hasOrderParents } from '@domain/orderRules';
 import { isOwner } from '@domain/permissions';
 import { useMembership } from '@hooks/useMembership';
+import { getOrderDetails } from '@hooks/useOrderDetails';
 import { useAreWorkEntriesLoaded, useRecords } from '@hooks/useRecords';
 import { useSyncNow } from '@hooks/useSyncStatus';
 
@@ -26,16 +27,15 @@ export function OrderDetailScreen({ route }) {
   const membership = useMembership();
   const areWorkEntriesLoaded = useAreWorkEntriesLoaded();
   const syncNow = useSyncNow();
-  const order = records.orders.get(route.params.orderId);
+  const { order, customer, taskTemplate } = getOrderDetails(records, route.params.orderId);
   if (!order || !hasOrderParents(records, order)) {
     return <MissingRecordScreen title={t('detail.title')} />;
   }
 
-  const customer = records.customers.get(order.customerId);
   const nextStatus = getNextStatus(order, membership);
   return (
     <Screen
-      title={records.taskTemplates.get(order.taskTemplateId).name}
+      title={taskTemplate.name}
       subtitle={
         order.plannedDate
           ? t('detail.subtitle', { customer: customer.name, date: formatDate(order.plannedDate) })
@@ -51,7 +51,7 @@ export function OrderDetailScreen({ route }) {
           <OrderTotalsPanel order={order} />
           <OrderFieldsSection order={order} />
           <OrderEntriesSection order={order} />
-          <OrderAttributesSection order={order} customer={customer} />
+          <OrderAttributesSection order={order} customer={customer} taskTemplate={taskTemplate} />
           {isOwner(membership) && <OrderOwnerActions order={order} />}
         </>
       ) : (

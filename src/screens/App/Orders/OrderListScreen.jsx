@@ -82,7 +82,7 @@ export function OrderListScreen() {
         )}
         onRefresh={syncNow}
       />
-      {hasOrders && <FloatingButton label={t('newOrder')} onPress={openOrderForm} />}
+      {sections.length > 0 && <FloatingButton label={t('newOrder')} onPress={openOrderForm} />}
     </TabScreen>
   );
 }

@@ -61,7 +61,7 @@ export function ReviewDetailScreen({ route }) {
       key={workEntryId}
       title={title}
       subtitle={t('detail.subtitle', { date: formatRelativeDate(workEntry.date), name: getAuthorName(workEntry) })}
-      headerTrailing={buttons ? hasTwoColumns && buttons : <WorkEntryStatusPill workEntry={workEntry} />}
+      headerTrailing={hasTwoColumns && (buttons || <WorkEntryStatusPill workEntry={workEntry} size="medium" />)}
       footer={!hasTwoColumns && buttons}
     >
       <ReviewWarnings workEntry={workEntry} />
