@@ -30,7 +30,7 @@ test('billing report', async ({ openDevice, t }) => {
 test('hours and task reports', async ({ openDevice, t }) => {
   const device = await openReports(openDevice, t, 'sample');
   await pressButton(device, t('reports:staffHours.title'));
-  await pressButton(device, 'Mia Fletcher');
+  await pressButton(device, /\d\smin/);
   await captureScreen(device, 'Reports', 'staffHours');
 
   for (const reportKey of ['machineHours', 'tasks']) {
