@@ -11,7 +11,7 @@ function getDiscStyle(kind, mapColors, appearance) {
     position: { size: 22, backgroundColor: mapColors.position },
     home: { size: 34, backgroundColor: mapColors.home },
     pin: { size: 36, backgroundColor: mapColors.pin },
-    field: { size: 22, backgroundColor: fields[appearance]?.stroke },
+    field: { size: 22, backgroundColor: fields[appearance]?.stroke, borderRadius: 5, borderWidth: 2 },
     vertex: { size: 22, backgroundColor: symbolBorder, borderColor: handle },
     selectedVertex: { size: 30, backgroundColor: handle },
     midpoint: { size: 13, backgroundColor: handle, borderWidth: 2 },

@@ -1,6 +1,7 @@
-import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { convertToVertex } from '@domain/geometry';
+import { confirmQuestion } from '@tests/support/confirmQuestion';
 import { SQUARE_CORNERS } from '@tests/support/factories';
 import { buildFix, buildPosition, buildSquareField, buildSquareRing } from '@tests/support/fieldGeometry';
 import { sendMarkerEvent, tapMap } from '@tests/support/mapDriver';
@@ -209,8 +210,8 @@ describe('deleting', () => {
     await openForm({ field: longMeadow });
     await changeText(screen.getByLabelText('Name'), 'Unsaved name');
 
-    fireEvent.press(screen.getByText('Delete field'));
-    await press(await screen.findByTestId('confirm-button'));
+    await press(screen.getByText('Delete field'));
+    await confirmQuestion();
 
     expect(await screen.findByText('1 field within 2 km')).toBeOnTheScreen();
   });

@@ -56,6 +56,12 @@ export function FieldCard({ field, position, isCurrent, dismissButton }) {
   const { width, fontScale } = useWindowDimensions();
   const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
   const currentLabel = t(isCompact ? 'nearby.here' : 'legend.current');
+  const editProps = {
+    icon: faPen,
+    variant: 'plain',
+    size: 'medium',
+    onPress: () => openScreen('FieldEdit', { fieldId: field.id }),
+  };
 
   return (
     <Column testID="field-card" gap="xs">
@@ -86,16 +92,8 @@ export function FieldCard({ field, position, isCurrent, dismissButton }) {
       </Column>
       <Row isWrapping gap="none" justify="space-evenly">
         {dismissButton}
-        {isOwner && (
-          <Button
-            label={t('actions.edit')}
-            aria-label={t('field.editTitle')}
-            icon={faPen}
-            variant="plain"
-            size="medium"
-            onPress={() => openScreen('FieldEdit', { fieldId: field.id })}
-          />
-        )}
+        {isOwner && isCompact && <IconButton label={t('field.editTitle')} {...editProps} />}
+        {isOwner && !isCompact && <Button label={t('actions.edit')} aria-label={t('field.editTitle')} {...editProps} />}
       </Row>
     </Column>
   );

@@ -17,15 +17,19 @@ import { createStyles } from './MapScreen.styles';
 
 const SHORT_LEGEND_APPEARANCES = ['in_progress', 'open', 'done'];
 
+/** On a lower map the legend would cover the position. */
+const MIN_HEIGHT_FOR_LEGEND = 190;
+const MIN_HEIGHT_FOR_STACKED_BUTTONS = 116;
+
 /** The short legend and the buttons along the bottom of the uncovered map. */
-export function MapControls({ mapState, positionState, insets, hasLegend, hasTiles, mapColors }) {
+export function MapControls({ mapState, positionState, insets, uncoveredHeight, hasTiles, mapColors }) {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
   const [isLayersOpen, setIsLayersOpen] = useState(false);
 
   return (
     <View style={[styles.overlay, insets]}>
-      {hasLegend && (
+      {mapState.hasFields && uncoveredHeight >= MIN_HEIGHT_FOR_LEGEND && (
         <Touchable
           aria-label={t('legend.title')}
           hitSlop={spacing.sm}
@@ -42,7 +46,13 @@ export function MapControls({ mapState, positionState, insets, hasLegend, hasTil
           ))}
         </Touchable>
       )}
-      <View style={[styles.overlay, styles.buttons]}>
+      <View
+        style={[
+          styles.overlay,
+          styles.buttons,
+          uncoveredHeight < MIN_HEIGHT_FOR_STACKED_BUTTONS && styles.compactButtons,
+        ]}
+      >
         <MapButton icon={faLayerGroup} label={t('layers.title')} onPress={() => setIsLayersOpen(true)} />
         {positionState.position ? (
           <MapButton

@@ -28,9 +28,6 @@ const ESTIMATED_SHEET_HEIGHT = 280;
 /** Google Maps on Android throws if its padding leaves no room for the camera's bounds. */
 const MIN_UNCOVERED_HEIGHT = 48;
 
-/** On a lower map the legend would cover the position. */
-const MIN_HEIGHT_FOR_LEGEND = 190;
-
 function calculateInsets({ isWideLayout, isRadiusOpen, safeAreaTop, screenHeight, sheetHeight }) {
   const barBottom = safeAreaTop + TOP_BAR_HEIGHT;
   if (isWideLayout) {
@@ -93,7 +90,7 @@ export function MapScreen({ route }) {
           mapState={mapState}
           positionState={positionState}
           insets={insets}
-          hasLegend={mapState.hasFields && screenHeight - insets.top - insets.bottom >= MIN_HEIGHT_FOR_LEGEND}
+          uncoveredHeight={screenHeight - insets.top - insets.bottom}
           hasTiles={hasTiles}
           mapColors={getMapColors({ isDark, isSatellite })}
         />

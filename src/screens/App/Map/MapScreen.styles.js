@@ -31,6 +31,7 @@ export const createStyles = (colors) => {
       paddingVertical: spacing.md,
     },
     buttons: { right: spacing.lg, bottom: spacing.md, gap: spacing.sm },
+    compactButtons: { flexDirection: 'row' },
     legend: {
       ...capsule,
       position: 'absolute',

@@ -30,7 +30,7 @@ export function MapTopBar({ mapState, positionState, left }) {
           />
         )}
         <View>
-          {positionState.isSamplePosition && <Pill label={t('location.sample')} tone="info" style={styles.shadow} />}
+          {positionState.isSamplePosition && <Pill label={t('location.sample')} tone="surface" style={styles.shadow} />}
           {!isWideLayout && <SyncStatusPill idleTone="surface" style={styles.shadow} />}
         </View>
       </Row>
