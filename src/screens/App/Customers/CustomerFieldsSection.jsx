@@ -11,6 +11,7 @@ import { sumAreas } from '@domain/workedArea';
 import { useIsOwner } from '@hooks/useMembership';
 import { useOpenScreen } from '@hooks/useOpenScreen';
 import { useTable } from '@hooks/useRecords';
+import { joinDetails } from '@i18n/joinDetails';
 
 import { PagedSection } from './PagedSection';
 
@@ -30,7 +31,7 @@ export function CustomerFieldsSection({ customer }) {
       <ListRow
         key={fieldId}
         title={name}
-        subtitle={areaSource === 'manual' ? `${formatArea(areaHa)} · ${t('detail.manualArea')}` : formatArea(areaHa)}
+        subtitle={joinDetails([formatArea(areaHa), areaSource === 'manual' && t('detail.manualArea')])}
         leading={<FieldThumbnail boundary={boundary} />}
         actions={
           isOwner && (
@@ -48,7 +49,7 @@ export function CustomerFieldsSection({ customer }) {
 
   return (
     <PagedSection
-      title={fields.length > 0 ? `${t('detail.fields')} · ${formatArea(sumAreas(fields))}` : t('detail.fields')}
+      title={joinDetails([t('detail.fields'), fields.length > 0 && formatArea(sumAreas(fields))])}
       action={isOwner && !customer.archived && addAction}
       items={fields}
       renderItem={renderField}

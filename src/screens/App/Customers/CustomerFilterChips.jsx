@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@components/atoms/Chip';
 import { IconButton } from '@components/atoms/IconButton';
 import { ChipBar } from '@components/molecules/ChipBar';
-import { useLengthFormatter } from '@i18n/useLengthFormatter';
 import { useStyles } from '@context/ThemeContext';
 import { findByIds } from '@domain/collections';
 import { METERS_PER_KILOMETER } from '@domain/radius';
+import { useLengthFormatter } from '@i18n/useLengthFormatter';
 
 import { createStyles } from './CustomerFilterChips.styles';
 
@@ -50,7 +50,7 @@ export function CustomerFilterChips({ filterState, onOpenSheet }) {
       {findByIds(records.taskTemplates, taskTemplateIds).map(({ id, name }) =>
         renderActiveChip(id, name, () => toggleTaskTemplate(id)),
       )}
-      {!isArchived && taskTemplateIds.length === 0 && (
+      {taskTemplateIds.length === 0 && (
         <Chip label={t('filters.activity')} trailingIcon={faChevronDown} onPress={onOpenSheet} />
       )}
       {town !== null && renderActiveChip('town', town, () => changeFilters({ town: null }))}
@@ -60,9 +60,7 @@ export function CustomerFilterChips({ filterState, onOpenSheet }) {
           t('filters.withinRadius', { radius: formatLength(radiusKm * METERS_PER_KILOMETER) }),
           () => changeFilters({ radiusKm: null }),
         )}
-      {!isArchived && isNearMeOffered && (
-        <Chip label={t('filters.nearMe')} icon={faLocationArrow} onPress={enableRadius} />
-      )}
+      {isNearMeOffered && <Chip label={t('filters.nearMe')} icon={faLocationArrow} onPress={enableRadius} />}
     </ChipBar>
   );
 }

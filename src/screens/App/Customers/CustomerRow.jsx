@@ -1,5 +1,6 @@
 import { faLocationArrow } from '@fortawesome/free-solid-svg-icons/faLocationArrow';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '@components/atoms/AppText';
 import { Avatar } from '@components/atoms/Avatar';
@@ -11,14 +12,20 @@ import { calculateCustomerDistance } from '@domain/customerDistances';
 import { getCustomerStatusById } from '@domain/customerStatus';
 import { listCustomerTaskTemplates } from '@domain/customerTaskTemplates';
 import { getFieldsByCustomerId } from '@domain/recordIndexes';
+import { joinDetails } from '@i18n/joinDetails';
 
 import { TaskTemplatePills } from './TaskTemplatePills';
 
 const STATUS_TONES = { archived: 'neutral', in_progress: 'warning', open: 'info', done: 'primary', idle: 'neutral' };
 
+/** Below this width, or its equivalent with larger text, a row leaves out details instead of truncating them. */
+const FULL_DETAIL_MIN_WIDTH = 360;
+
 export function CustomerRow({ customer, records, position, highlightedTemplateIds, ...rowProps }) {
   const { t } = useTranslation('customers');
   const { formatDistance } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const hasFullDetail = width / fontScale >= FULL_DETAIL_MIN_WIDTH;
   const customerStatus = getCustomerStatusById(records.customers, records.orders).get(customer.id);
   const fieldCount = getFieldsByCustomerId(records.fields).get(customer.id)?.length ?? 0;
   const distanceMeters = position && calculateCustomerDistance(position, customer, records.fields);
@@ -34,7 +41,7 @@ export function CustomerRow({ customer, records, position, highlightedTemplateId
     >
       <Row justify="space-between">
         <AppText variant="secondary" numberOfLines={1}>
-          {`${customer.town} · ${t('list.fieldCount', { count: fieldCount })}`}
+          {joinDetails([customer.town, hasFullDetail && t('list.fieldCount', { count: fieldCount })])}
         </AppText>
         {distanceMeters !== null && (
           <Row gap="xs">
@@ -48,6 +55,7 @@ export function CustomerRow({ customer, records, position, highlightedTemplateId
       <TaskTemplatePills
         taskTemplates={listCustomerTaskTemplates(records, customer.id)}
         highlightedIds={highlightedTemplateIds}
+        maxPillCount={hasFullDetail ? 2 : 1}
       />
     </ListRow>
   );

@@ -1,21 +1,15 @@
-import { useWindowDimensions } from 'react-native';
-
 import { Pill } from '@components/atoms/Pill';
 import { Row } from '@components/atoms/Row';
 
 import { styles } from './TaskTemplatePills.styles';
 
-const MIN_WIDTH_FOR_TWO_PILLS = 360;
-
 /** One line of a customer's activities, with those in highlightedIds first. */
-export function TaskTemplatePills({ taskTemplates, highlightedIds }) {
-  const { width, fontScale } = useWindowDimensions();
+export function TaskTemplatePills({ taskTemplates, highlightedIds, maxPillCount }) {
   if (taskTemplates.length === 0) {
     return null;
   }
 
   const isHighlighted = ({ id }) => highlightedIds.includes(id);
-  const maxPillCount = width / fontScale >= MIN_WIDTH_FOR_TWO_PILLS ? 2 : 1;
   const otherTemplates = taskTemplates.filter((taskTemplate) => !isHighlighted(taskTemplate));
   const visibleTemplates = [...taskTemplates.filter(isHighlighted), ...otherTemplates].slice(0, maxPillCount);
   const hiddenCount = taskTemplates.length - visibleTemplates.length;
