@@ -8,6 +8,7 @@ import uvicorn
 from fastapi import FastAPI
 
 from dev_database import create_database_if_missing
+from dev_mail import TerminalMailQueue
 from dev_seed import ACCOUNTS, seed_database
 from windrow.core.migrations import migrate_database
 from windrow.core.settings import Settings
@@ -23,11 +24,12 @@ DEFAULT_ENVIRONMENT = {
     "JWT_SECRET": "windrow-development-secret-not-for-production",
     "MEDIA_DIRECTORY": str(REPOSITORY_ROOT / "dev" / "media"),
     "CORS_ORIGINS": json.dumps(["http://localhost:8081", "http://127.0.0.1:8081"]),
+    "REGISTRATION_ENABLED": "true",
 }
 
 
 def create_dev_app() -> FastAPI:
-    return create_app(Settings())
+    return create_app(Settings(), TerminalMailQueue())
 
 
 def print_instructions(api_url: str) -> None:

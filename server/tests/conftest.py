@@ -1,14 +1,21 @@
+import os
+import socket
+from uuid import uuid4
+
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy.orm import sessionmaker
 
 from tests.databases import create_temporary_database
-from tests.devices import create_owner_device, create_worker_device
+from tests.devices import create_anonymous_client, create_owner_device, create_worker_device
+from tests.mails import FakeMailQueue, generate_email
 from tests.workspaces import create_workspace
 from windrow.auth.passwords import password_context
 from windrow.core.migrations import migrate_database
-from windrow.core.settings import Settings
+from windrow.core.settings import Settings, WorkerSettings
 from windrow.main import create_app
+
+DEFAULT_REDIS_URL = "redis://127.0.0.1:6379"
 
 
 @pytest.fixture(scope="session", autouse=True)
@@ -25,12 +32,22 @@ def database_url():
 
 @pytest.fixture(scope="session")
 def settings(database_url, tmp_path_factory):
-    return Settings(database_url=database_url, jwt_secret="s" * 32, media_directory=tmp_path_factory.mktemp("media"))
+    return Settings(
+        database_url=database_url,
+        jwt_secret="s" * 32,
+        media_directory=tmp_path_factory.mktemp("media"),
+        registration_enabled=True,
+    )
 
 
 @pytest.fixture(scope="session")
-def client(settings):
-    with TestClient(create_app(settings)) as client:
+def mail_queue():
+    return FakeMailQueue()
+
+
+@pytest.fixture(scope="session")
+def client(settings, mail_queue):
+    with TestClient(create_app(settings, mail_queue)) as client:
         yield client
 
 
@@ -65,3 +82,41 @@ def other_owner(client):
 @pytest.fixture
 def workspace(owner):
     return create_workspace(owner)
+
+
+@pytest.fixture
+def anonymous_client(client):
+    return create_anonymous_client(client.app)
+
+
+@pytest.fixture
+def closed_socket():
+    """A loopback socket that refuses connections until a test makes it listen."""
+    with socket.socket() as closed_socket:
+        closed_socket.bind(("127.0.0.1", 0))
+        yield closed_socket
+
+
+@pytest.fixture
+def worker_settings(settings, closed_socket, monkeypatch):
+    """The Celery worker's settings, also in the environment: a queue of its own, and SMTP on closed_socket."""
+    environment = {
+        "DATABASE_URL": settings.database_url,
+        "MEDIA_DIRECTORY": str(settings.media_directory),
+        "REDIS_URL": os.environ.get("REDIS_URL", DEFAULT_REDIS_URL),
+        "QUEUE_NAME": f"windrow_test_{uuid4().hex}",
+        "MAIL_FROM": "office@windrow.example",
+        "SMTP_HOST": "127.0.0.1",
+        "SMTP_PORT": str(closed_socket.getsockname()[1]),
+        "SMTP_ENCRYPTION": "none",
+        "SMTP_USERNAME": "",
+    }
+    for name, value in environment.items():
+        monkeypatch.setenv(name, value)
+    return WorkerSettings()
+
+
+@pytest.fixture
+def email():
+    """An address without an account."""
+    return generate_email()

@@ -2,8 +2,10 @@
 
 from uuid import UUID, uuid4
 
+from fastapi.testclient import TestClient
 from sqlalchemy.orm import Session
 
+from tests.mails import generate_email
 from windrow.auth.service import create_user
 from windrow.companies.service import create_company, create_membership
 from windrow.models.enums import Role
@@ -34,21 +36,38 @@ def get_outcome(result):
     return result["error"]["code"] if result["status"] == "rejected" else result["status"]
 
 
+def get_error_code(response):
+    return response.json()["code"]
+
+
+def log_in(client, email, password):
+    return client.post("/auth/login", json={"email": email, "password": password})
+
+
+def create_anonymous_client(app):
+    """Return a client with an IP address of its own, and so with its own rate limits."""
+    return TestClient(app, client=(uuid4().hex, 0))
+
+
 class Device:
     def __init__(self, client, email, password):
         self.client = client
         self.email = email
         self.password = password
-        login = client.post("/auth/login", json={"email": email, "password": password}).raise_for_status().json()
+        login = log_in(client, email, password).raise_for_status().json()
         self.token = login["token"]
         self.refresh_token = login["refreshToken"]
         self.membership = login["memberships"][0]
         self.company_id = self.membership["companyId"]
         self.user_id = self.membership["userId"]
+        self.member_path = f"/members/{self.membership['id']}"
         self.headers = {"Authorization": f"Bearer {self.token}"}
 
     def request(self, method, path, **options):
         return self.client.request(method, path, headers=self.headers, **options)
+
+    def has_access(self):
+        return self.request("GET", "/sync/pull").status_code == 200
 
     def push_items(self, items):
         return self.request("POST", "/sync/push", json={"items": items}).raise_for_status().json()["results"]
@@ -91,7 +110,7 @@ def get_confirmed_record(result):
 
 
 def create_member_device(client, company_id, role):
-    email = f"{uuid4().hex}@windrow.example"
+    email = generate_email()
     password = uuid4().hex
     with Session(client.app.state.engine) as session, session.begin():
         create_membership(session, company_id, create_user(session, email, password), role, role.title())

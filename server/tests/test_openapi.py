@@ -13,8 +13,8 @@ CHECKS = [not_a_server_error, status_code_conformance, response_schema_conforman
 
 
 @pytest.fixture(scope="module")
-def api_schema(client):
-    return schemathesis.openapi.from_asgi("/openapi.json", create_app(client.app.state.settings))
+def api_schema(settings, mail_queue):
+    return schemathesis.openapi.from_asgi("/openapi.json", create_app(settings, mail_queue))
 
 
 @pytest.fixture

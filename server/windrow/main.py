@@ -10,16 +10,22 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 
 from windrow.auth.router import router as auth_router
+from windrow.core.celery import create_celery_app
 from windrow.core.database import create_database_engine
 from windrow.core.errors import ErrorBody, add_error_handlers
-from windrow.core.settings import Settings
+from windrow.core.settings import BrokerSettings, Settings
 from windrow.health.router import router as health_router
 from windrow.imports.router import router as imports_router
+from windrow.invitations.router import router as invitations_router
+from windrow.mail.queue import CeleryMailQueue, MailQueue
 from windrow.media.router import router as media_router
+from windrow.members.router import router as members_router
 from windrow.office.frontend import add_office_client
+from windrow.password_changes.router import router as password_changes_router
 from windrow.realtime.listener import run_listener
 from windrow.realtime.router import router as realtime_router
 from windrow.realtime.subscriptions import SubscriptionRegistry
+from windrow.registration.router import router as registration_router
 from windrow.sync.router import router as sync_router
 
 DEFAULT_MAX_BODY_BYTES = 64 * 1024
@@ -55,6 +61,10 @@ def create_api() -> FastAPI:
     add_error_handlers(app)
     app.include_router(health_router)
     app.include_router(auth_router)
+    app.include_router(password_changes_router)
+    app.include_router(registration_router)
+    app.include_router(invitations_router)
+    app.include_router(members_router)
     app.include_router(sync_router)
     app.include_router(realtime_router)
     app.include_router(media_router)
@@ -62,10 +72,11 @@ def create_api() -> FastAPI:
     return app
 
 
-def create_app(settings: Settings | None = None) -> FastAPI:
+def create_app(settings: Settings | None = None, mail_queue: MailQueue | None = None) -> FastAPI:
     settings = settings or Settings()
     app = create_api()
     app.state.settings = settings
+    app.state.mail_queue = mail_queue or CeleryMailQueue(create_celery_app(BrokerSettings()))
     app.state.engine = create_database_engine(settings.database_url)
     app.state.snapshot_engine = app.state.engine.execution_options(isolation_level="REPEATABLE READ")
     app.state.subscription_registry = SubscriptionRegistry()

@@ -7,7 +7,7 @@ import { spawnPythonProgram } from './pythonProcess';
 const HOST = '127.0.0.1';
 const POLL_INTERVAL_MS = 50;
 const UVICORN_ARGUMENTS = [
-  'windrow.main:create_app',
+  'tests.support.api_app:create_test_app',
   '--factory',
   `--host=${HOST}`,
   '--timeout-keep-alive=75',

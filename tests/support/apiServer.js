@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -25,9 +25,10 @@ function buildSeedArguments({ records = {}, accounts = [] } = {}) {
  */
 export async function startApiServer({ environment: extraEnvironment } = {}) {
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'windrow-media-'));
+  const mailDirectory = await mkdtemp(path.join(tmpdir(), 'windrow-mail-'));
   const settings = { JWT_SECRET: randomUUID(), MEDIA_DIRECTORY: mediaDirectory, ...extraEnvironment };
   const database = await createApiDatabase(settings);
-  const environment = { ...settings, DATABASE_URL: database.databaseUrl };
+  const environment = { ...settings, DATABASE_URL: database.databaseUrl, MAIL_DIRECTORY: mailDirectory };
   const apiProcesses = [];
 
   async function startProcess() {
@@ -51,6 +52,12 @@ export async function startApiServer({ environment: extraEnvironment } = {}) {
     await killProcesses();
     await database.drop();
     await rm(mediaDirectory, { recursive: true, force: true });
+    await rm(mailDirectory, { recursive: true, force: true });
+  }
+
+  /** Resolves with the code in the last mail to email. */
+  async function readMailedCode(email) {
+    return JSON.parse(await readFile(path.join(mailDirectory, `${email}.json`), 'utf8')).code;
   }
 
   const firstProcess = await startProcess().catch(async (error) => {
@@ -68,6 +75,7 @@ export async function startApiServer({ environment: extraEnvironment } = {}) {
      */
     seedCompany: (options) => database.sendCommand('seed_company', buildSeedArguments(options)),
     startProcess,
+    readMailedCode,
     runCommand: (...commandArguments) => runPythonProgram('windrow', commandArguments, environment),
     terminateConnections: () => database.sendCommand('terminate_connections'),
     createBackup: () => sendCommandWhileStopped('create_backup'),

@@ -141,6 +141,7 @@ def upgrade() -> None:
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("unreferenced_since", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
         sa.ForeignKeyConstraint(
             ["company_id"], ["companies.id"], name=op.f("fk_media_company_id"), initially="DEFERRED", deferrable=True
@@ -581,9 +582,82 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("work_entry_id", "company_id", "id", name=op.f("pk_time_lines")),
     )
+    op.create_table(
+        "attempt_counters",
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_attempt_counters")),
+    )
+    op.create_table(
+        "verification_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "registration",
+                "password_reset",
+                name="codepurpose",
+                native_enum=False,
+                create_constraint=True,
+                length=20,
+            ),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email", "purpose", "code_hash", name=op.f("pk_verification_codes")),
+    )
+    op.create_table(
+        "invitations",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("inviter_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.String(length=200), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("owner", "worker", name="role", native_enum=False, create_constraint=True, length=20),
+            nullable=False,
+        ),
+        sa.Column("staff_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "language",
+            sa.Enum("en", "de", name="language", native_enum=False, create_constraint=True, length=20),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "inviter_id"],
+            ["memberships.company_id", "memberships.id"],
+            name=op.f("fk_invitations_company_id_inviter_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "staff_id"],
+            ["staff.company_id", "staff.id"],
+            name=op.f("fk_invitations_company_id_staff_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["companies.id"],
+            name=op.f("fk_invitations_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_invitations")),
+        sa.UniqueConstraint("email", "company_id", name=op.f("uq_invitations_email_company_id")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("invitations")
+    op.drop_table("verification_codes")
+    op.drop_table("attempt_counters")
     op.drop_table("time_lines")
     op.drop_table("quantity_lines")
     op.drop_index(op.f("ix_work_entries_order_id"), table_name="work_entries")

@@ -1,26 +1,11 @@
 from concurrent.futures import ThreadPoolExecutor
-from io import BytesIO
 from uuid import uuid4
 
 import pytest
-from PIL import Image
 
+from tests.photos import build_image, download_photo, upload_photo
 from windrow.core.limits import MAX_PHOTO_BYTES
 from windrow.media.files import get_media_path
-
-
-def build_image(image_format="JPEG"):
-    content = BytesIO()
-    Image.new("RGB", (8, 8)).save(content, image_format)
-    return content.getvalue()
-
-
-def upload_photo(device, media_id, content):
-    return device.request("POST", "/media", data={"id": media_id}, files={"file": ("photo.jpg", content, "image/jpeg")})
-
-
-def download_photo(device, media_id):
-    return device.request("GET", f"/media/{media_id}")
 
 
 @pytest.fixture

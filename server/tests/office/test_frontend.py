@@ -7,12 +7,13 @@ INDEX_HTML = "<!doctype html><title>Windrow</title>"
 
 
 @pytest.fixture(scope="module")
-def office_client(settings, tmp_path_factory):
+def office_client(settings, mail_queue, tmp_path_factory):
     office_directory = tmp_path_factory.mktemp("office")
     (office_directory / "index.html").write_text(INDEX_HTML)
     (office_directory / "_expo").mkdir()
     (office_directory / "_expo" / "index.js").write_text("start()")
-    with TestClient(create_app(settings.model_copy(update={"office_directory": office_directory}))) as client:
+    app = create_app(settings.model_copy(update={"office_directory": office_directory}), mail_queue)
+    with TestClient(app) as client:
         yield client
 
 
@@ -36,6 +37,6 @@ def test_root_is_not_found_without_an_office_directory(client):
     assert client.get("/").json()["code"] == "not_found"
 
 
-def test_office_directory_without_a_page_is_refused_at_startup(settings, tmp_path):
+def test_office_directory_without_a_page_is_refused_at_startup(settings, mail_queue, tmp_path):
     with pytest.raises(RuntimeError, match=r"index\.html"):
-        create_app(settings.model_copy(update={"office_directory": tmp_path}))
+        create_app(settings.model_copy(update={"office_directory": tmp_path}), mail_queue)

@@ -5,6 +5,8 @@ import sys
 
 import pytest
 
+APP_FACTORY = "tests.support.api_app:create_test_app"
+
 
 @pytest.fixture(scope="package")
 def events_url(settings):
@@ -18,7 +20,7 @@ def events_url(settings):
     # Connections wait in this socket's backlog until uvicorn has started.
     with socket.create_server(("127.0.0.1", 0)) as server_socket:
         descriptor = server_socket.fileno()
-        command = [sys.executable, "-m", "uvicorn", "windrow.main:create_app", "--factory", f"--fd={descriptor}"]
+        command = [sys.executable, "-m", "uvicorn", APP_FACTORY, "--factory", f"--fd={descriptor}"]
         with subprocess.Popen(command, env=environment, pass_fds=[descriptor]) as process:
             yield f"ws://127.0.0.1:{server_socket.getsockname()[1]}/sync/events"
             process.terminate()

@@ -1,13 +1,13 @@
 import json
 import time
 from contextlib import contextmanager, suppress
-from datetime import UTC, datetime
 
 import jwt
 import pytest
 from websockets.exceptions import ConnectionClosed
 from websockets.sync.client import connect
 
+from tests.accounts import request_reset_code, reset_password
 from tests.databases import terminate_connections
 from tests.memberships import update_membership
 from windrow.auth.access_tokens import build_signing_key
@@ -112,9 +112,16 @@ def test_invalid_first_message_closes_the_socket(events_url, first_message):
         assert receive_close_code(websocket) == POLICY_VIOLATION
 
 
-def test_removal_closes_the_socket(events_url, worker):
+def test_removal_closes_the_socket(events_url, owner, worker):
     with subscribe_device(events_url, worker) as websocket:
-        update_membership(worker, deleted_at=datetime.now(UTC))
+        owner.request("DELETE", worker.member_path)
+
+        assert receive_close_code(websocket) == POLICY_VIOLATION
+
+
+def test_password_reset_closes_the_socket(events_url, anonymous_client, worker):
+    with subscribe_device(events_url, worker) as websocket:
+        reset_password(anonymous_client, worker.email, request_reset_code(anonymous_client, worker.email))
 
         assert receive_close_code(websocket) == POLICY_VIOLATION
 

@@ -159,8 +159,8 @@ def test_statement_count_does_not_grow_with_the_batch(worker, workspace):
     assert count_statements(50) == count_statements(2)
 
 
-def test_failed_commit_answers_500_and_stores_nothing(settings, owner):
-    app = create_app(settings)
+def test_failed_commit_answers_500_and_stores_nothing(settings, mail_queue, owner):
+    app = create_app(settings, mail_queue)
     item = build_create_item("customers", {"name": "Hof Birkenweg", "town": "Talstadt"})
 
     @event.listens_for(app.state.engine, "commit")

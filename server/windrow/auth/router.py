@@ -3,18 +3,19 @@ from http import HTTPStatus
 from fastapi import APIRouter
 
 from windrow.auth import service
+from windrow.auth.context import AuthContextDependency
 from windrow.auth.schemas import LoginRequest, LoginResponse, LogoutRequest, RefreshRequest, RefreshResponse
-from windrow.core.database import PasswordSessionDependency, SessionDependency
+from windrow.core.database import SessionDependency
 from windrow.core.settings import SettingsDependency
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
 @router.post("/login")
-def log_in(body: LoginRequest, session: PasswordSessionDependency, settings: SettingsDependency) -> LoginResponse:
+def log_in(body: LoginRequest, context: AuthContextDependency) -> LoginResponse:
     """List the user's memberships, with an access token for the first."""
-    user = service.authenticate_user(session, body.email, body.password)
-    return service.issue_tokens(session, settings, user)
+    user = service.authenticate_user(context, body.email, body.password)
+    return service.issue_tokens(context.session, context.settings, user)
 
 
 @router.post("/refresh")

@@ -9,8 +9,10 @@ from sqlalchemy import BindParameter, Select, bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from windrow.auth.access_tokens import AccessClaims, encode_access_token
+from windrow.auth.context import AuthContext
 from windrow.auth.errors import AuthErrorCode, InvalidTokenError
 from windrow.auth.passwords import hash_password, verify_password
+from windrow.auth.rate_limits import limit_failures
 from windrow.auth.schemas import LoginMembership, LoginResponse
 from windrow.core.errors import ApiError
 from windrow.core.settings import Settings
@@ -39,11 +41,30 @@ def select_active_memberships(user_id: UUID | BindParameter[UUID]) -> Select[Mem
     return select(Membership).where(Membership.user_id == user_id, Membership.deleted_at.is_(None))
 
 
-def authenticate_user(session: Session, email: str, password: str) -> User:
-    user = find_user(session, email)
-    is_password_correct = verify_password(password, user.password_hash if user else None)
-    if user is None or not is_password_correct:
-        raise ApiError(HTTPStatus.BAD_REQUEST, AuthErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
+def authenticate_user(context: AuthContext, email: str, password: str) -> User:
+    with limit_failures(context, "password", email):
+        user = find_user(context.session, email)
+        is_password_correct = verify_password(password, user.password_hash if user else None)
+        if user is None or not is_password_correct:
+            raise ApiError(HTTPStatus.BAD_REQUEST, AuthErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
+        return user
+
+
+def check_password(context: AuthContext, user: User, password: str) -> None:
+    """Check the password of a user whom a token or a mailed code has already identified."""
+    with limit_failures(context, "password", user.email):
+        # A reset may have committed while this request waited for the lock.
+        context.session.refresh(user)
+        if not verify_password(password, user.password_hash):
+            raise ApiError(HTTPStatus.BAD_REQUEST, AuthErrorCode.INCORRECT_PASSWORD, "password is incorrect")
+
+
+def authenticate_or_create_user(context: AuthContext, email: str, password: str, language: Language) -> User:
+    """Return the user of an email that a mailed code has verified. An existing password is checked, never replaced."""
+    user = find_user(context.session, email)
+    if user is None:
+        return create_user(context.session, email, password, language)
+    check_password(context, user, password)
     return user
 
 

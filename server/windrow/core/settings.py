@@ -2,11 +2,11 @@
 
 import re
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from pydantic import DirectoryPath, Field, PositiveInt, SecretStr, field_validator
+from pydantic import DirectoryPath, EmailStr, Field, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -30,6 +30,26 @@ class Settings(DatabaseSettings):
     cors_origins: list[str] = []
     office_directory: DirectoryPath | None = None
     access_token_lifetime_seconds: PositiveInt = 15 * 60
+    registration_enabled: bool = False
+
+
+class BrokerSettings(BaseSettings):
+    """The queue through which the API hands mail to the worker."""
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    redis_url: str
+    queue_name: str = "windrow"
+
+
+class WorkerSettings(DatabaseSettings, BrokerSettings):
+    media_directory: Path
+    mail_from: EmailStr
+    smtp_host: str
+    smtp_port: PositiveInt = 587
+    smtp_encryption: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str = ""
+    smtp_password: SecretStr = SecretStr("")
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:

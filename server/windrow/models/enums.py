@@ -11,6 +11,11 @@ class Language(StrEnum):
     GERMAN = "de"
 
 
+class CodePurpose(StrEnum):
+    REGISTRATION = "registration"
+    PASSWORD_RESET = "password_reset"
+
+
 class DetailLevel(StrEnum):
     BASIC = "basic"
     STANDARD = "standard"

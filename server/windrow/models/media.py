@@ -15,4 +15,6 @@ class Media(Base):
     company_id: Mapped[CompanyKeyColumn]
     id: Mapped[UUID] = mapped_column(primary_key=True)
     content_type: Mapped[str]
+    # Set by the cleanup task while no work entry names the photo.
+    unreferenced_since: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())

@@ -1,0 +1,7 @@
+from enum import StrEnum
+
+
+class MemberErrorCode(StrEnum):
+    ALREADY_MEMBER = "already_member"
+    LAST_OWNER = "last_owner"
+    STAFF_UNAVAILABLE = "staff_unavailable"

@@ -1,0 +1,5 @@
+from enum import StrEnum
+
+
+class RegistrationErrorCode(StrEnum):
+    REGISTRATION_DISABLED = "registration_disabled"
