@@ -7,6 +7,7 @@ import { AppText } from '@components/atoms/AppText';
 import { Button } from '@components/atoms/Button';
 import { Column } from '@components/atoms/Column';
 import { FieldThumbnail } from '@components/atoms/FieldThumbnail';
+import { IconButton } from '@components/atoms/IconButton';
 import { Pill } from '@components/atoms/Pill';
 import { Row } from '@components/atoms/Row';
 import { useFormatters } from '@context/FormattersContext';
