@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCompany, buildQuantityLine } from '../support/factories';
 import { renderEntry } from '../support/recordingSteps';
-import { pressText } from '../support/userEvents';
 import { diesel, hayBales, owner } from '../support/recordingWorkspace';
 import { openTab } from '../support/renderApp';
+import { pressText } from '../support/userEvents';
 
 const quantityLines = [
   buildQuantityLine({ productId: diesel.id, quantity: '38.5' }),

@@ -8,6 +8,7 @@ import { expect, test } from '../support/browser/fixtures';
 import { replaceIds } from '../support/replaceIds';
 
 const WORKED_MS = (2 * 3600 + 5 * 60 + 14) * 1000;
+const PUSH_URL = '**/sync/push';
 const WHOLE_ENTRY = { height: 1950 };
 
 async function openRecordTab(openDevice, session) {
@@ -26,6 +27,11 @@ async function startPlannedOrder(device, t) {
   await pressButton(device, new RegExp(t('record:time.start', { name: '.*Hof Birkenweg' })));
   await expect(getInput(device, t('record:area.worked'))).toBeVisible();
   await device.page.clock.setSystemTime((await device.page.evaluate(() => Date.now())) + WORKED_MS);
+}
+
+async function correctReturnedArea(device, t, text) {
+  await pressButton(device, LONG_TASK_NAME);
+  await getInput(device, t('record:area.worked')).fill(text);
 }
 
 test('a job with timers', async ({ openDevice, t }) => {
@@ -99,7 +105,7 @@ test('entries that the office has seen', async ({ openDevice, seedCompany, t }) 
   const device = await openRecordTab(openDevice, worker);
   await pressButton(device, LONG_TASK_NAME);
   await pressButton(device, t('record:price.showBreakdown'));
-  await captureScreen(device, 'WorkEntry', 'returnedExtreme', { height: 2200 });
+  await captureScreen(device, 'WorkEntry', 'returnedExtreme', { height: 2650 });
 
   await pressButton(device, t('record:quantities.options', { name: LONG_PRODUCT_NAME }));
   await captureScreen(device, 'WorkEntry', 'quantityOptions');
@@ -130,6 +136,30 @@ test('offline, at level basic', async ({ openDevice, seedCompany, t }) => {
 
   await device.page.getByText(t('record:states.pending'), { exact: true }).click();
   await captureScreen(device, 'WorkEntry', 'pending');
+});
+
+test('an entry in conflict', async ({ openDevice, seedCompany, t }) => {
+  const { worker } = await seedCompany(replaceIds(buildExtremeRecordWorkspace()));
+  const device = await openRecordTab(openDevice, worker);
+  await device.setAirplaneMode(true);
+  await correctReturnedArea(device, t, '4');
+  const otherDevice = await openRecordTab(openDevice, worker);
+  await Promise.all([otherDevice.page.waitForResponse(PUSH_URL), correctReturnedArea(otherDevice, t, '3.9')]);
+
+  await device.setAirplaneMode(false);
+  await expect(device.page.getByText(t('record:notices.conflict'))).toBeVisible();
+  await captureScreen(device, 'WorkEntry', 'conflict');
+});
+
+test('an entry that the server refused', async ({ openDevice, seedCompany, t }) => {
+  const { worker } = await seedCompany(replaceIds(buildExtremeRecordWorkspace()));
+  const device = await openRecordTab(openDevice, worker);
+  const refusal = { status: 403, json: { code: 'forbidden', message: 'refused by the test' } };
+  await device.page.route(PUSH_URL, (route) => route.fulfill(refusal));
+
+  await correctReturnedArea(device, t, '4');
+  await expect(device.page.getByText(t('record:notices.failed'))).toBeVisible();
+  await captureScreen(device, 'WorkEntry', 'failed');
 });
 
 test('a first day', async ({ openDevice, seedCompany }) => {

@@ -2,9 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildCustomer, buildOrder } from '@tests/support/factories';
 import { renderRecordTab } from '@tests/support/recordingSteps';
-import { pressLabel, pressText, typeText } from '@tests/support/userEvents';
 import { baling, customer, millField, order } from '@tests/support/recordingWorkspace';
 import { navigateTo } from '@tests/support/renderApp';
+import { pressLabel, pressText, typeText } from '@tests/support/userEvents';
 
 test('creates the order from a customer and a task', async () => {
   const { server } = await renderRecordTab({ orders: [] });

@@ -3,10 +3,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { sumMinutes } from '@domain/timeLines';
 import { buildOrder, buildTaskTemplate } from '@tests/support/factories';
 import { ENTRY_TITLE, freezeDate, renderRecordTab } from '@tests/support/recordingSteps';
-import { pressLabel, pressText } from '@tests/support/userEvents';
 import { baling, buildWorkerEntry, customer, driver, order, owner } from '@tests/support/recordingWorkspace';
 import { openTab } from '@tests/support/renderApp';
 import { buildTimeLineBetween } from '@tests/support/timeLineFactories';
+import { pressLabel, pressText } from '@tests/support/userEvents';
 
 const TODAY = '2026-07-14';
 const mowing = buildTaskTemplate();

@@ -2,9 +2,9 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { buildQuantityLine } from '@tests/support/factories';
 import { renderEntry, renderRecordTab } from '@tests/support/recordingSteps';
-import { pressText, typeText } from '@tests/support/userEvents';
 import { buildWorkerEntry, diesel, longMeadow, owner, worker } from '@tests/support/recordingWorkspace';
 import { navigateTo } from '@tests/support/renderApp';
+import { pressText, typeText } from '@tests/support/userEvents';
 
 const meadowAttributes = { fieldIds: [longMeadow.id], areaHa: '6' };
 

@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildProduct, buildQuantityLine } from '@tests/support/factories';
 import { renderEntry } from '@tests/support/recordingSteps';
-import { pressLabel, pressText, typeText } from '@tests/support/userEvents';
 import { diesel } from '@tests/support/recordingWorkspace';
+import { pressLabel, pressText, typeText } from '@tests/support/userEvents';
 
 const DIESEL_INPUT = 'Quantity of Diesel';
 

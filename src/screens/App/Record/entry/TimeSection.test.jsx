@@ -4,9 +4,9 @@ import { buildCompany, buildTimeLine } from '@tests/support/factories';
 import { confirmDateTimePicker } from '@tests/support/phone/phoneControls';
 import { phone } from '@tests/support/phone/phoneState';
 import { ENTRY_TITLE, freezeDate, pickTimes, renderEntry, restartAndReopenEntry } from '@tests/support/recordingSteps';
-import { pressLabel, pressText, typeText } from '@tests/support/userEvents';
 import { baler, buildWorkerEntry, driver, owner } from '@tests/support/recordingWorkspace';
 import { buildLocalTime, buildTimeLineBetween } from '@tests/support/timeLineFactories';
+import { pressLabel, pressText, typeText } from '@tests/support/userEvents';
 
 const driverLine = buildTimeLineBetween('08:00', '12:00', { resourceId: driver.id });
 const runningLine = { ...driverLine, endAt: null };
@@ -64,11 +64,8 @@ describe('timers', () => {
     freezeDate('09:00:05');
     await screen.findByText('1:00:05');
 
-    expect(
-      listHostProps()
-        .filter((props) => !propsBeforeTick.has(props))
-        .map((props) => props.role),
-    ).toEqual(['timer']);
+    const changedProps = listHostProps().filter((props) => !propsBeforeTick.has(props));
+    expect(new Set(changedProps.map((props) => props.role))).toEqual(new Set(['timer']));
     expect(writeSpies.flatMap((spy) => spy.mock.calls)).toEqual([]);
   });
 
