@@ -8,10 +8,10 @@ import { ListRow } from '@components/molecules/ListRow';
 import { useOpenScreen } from '@hooks/useOpenScreen';
 import { useRecords } from '@hooks/useRecords';
 import { useRepository } from '@hooks/useRepository';
-import { translateErrorCode } from '@i18n/errorMessages';
 import { createSyncQueueRepository } from '@repositories/syncQueueRepository';
 
 import { describeRecord } from './describeRecord';
+import { formatFailureReason } from './failureReason';
 import { useDifferenceTexts } from './useDifferenceTexts';
 
 /** A failed or conflicting sync item, with its reason. */
@@ -23,7 +23,7 @@ export function BlockedItemRow({ syncItem, laterItemCount }) {
   const openScreen = useOpenScreen();
   const reason = conflict
     ? t(`conflict.${conflict.type}.summary`, { attributes: conflict.differences.map(formatLabel).join(', ') })
-    : translateErrorCode(t, syncItem.lastError?.code);
+    : formatFailureReason(t, syncItem);
 
   return (
     <ListRow

@@ -14,7 +14,6 @@ import { useAction } from '@hooks/useAction';
 import { useIsOwner } from '@hooks/useMembership';
 import { useOpenScreen } from '@hooks/useOpenScreen';
 import { useRepository } from '@hooks/useRepository';
-import { translateErrorCode } from '@i18n/errorMessages';
 import { joinDetails } from '@i18n/joinDetails';
 import { createSyncQueueRepository } from '@repositories/syncQueueRepository';
 import { mergeValues } from '@sync/merge';
@@ -25,6 +24,7 @@ import { ChangeList } from './ChangeList';
 import { describeRecord } from './describeRecord';
 import { DiscardItemButton } from './DiscardItemButton';
 import { findEditorRoute } from './editorRoutes';
+import { formatFailureReason } from './failureReason';
 import { useShareChanges } from './useShareChanges';
 
 function listChanges(syncItem) {
@@ -78,7 +78,7 @@ export function FailedItemView({ syncItem, records }) {
       <Notice
         tone="error"
         title={t(syncItem.op === 'delete' ? 'failed.deleteTitle' : 'failed.title')}
-        message={translateErrorCode(t, syncItem.lastError?.code)}
+        message={formatFailureReason(t, syncItem)}
       />
       <AppText color="onSurfaceVariant">
         {t('failed.message', { count: syncItem.attempts, time: formatDateTime(syncItem.changedAt) })}
