@@ -48,21 +48,27 @@ export function findContainingField(fieldsById, position) {
 
 /** Returns the fields with an edge or pin at most radiusMeters from origin, in no particular order. */
 export function findFieldsWithinRadius(fieldsById, origin, radiusMeters) {
+  if (fieldsById.size === 0) {
+    return [];
+  }
+  const { fields, tree } = getSpatialIndex(fieldsById);
   const metersPerDegree = getMetersPerDegree(origin.lat);
+  const { lat: latScale, lng: lngScale } = metersPerDegree;
+  const { lat, lng } = origin;
 
-  // One vertex within the radius settles it, so only fields near the circle's edge are measured in full.
-  function isFirstVertexWithinRadius({ coordinates }) {
-    const x = (coordinates[0][0][0] - origin.lng) * metersPerDegree.lng;
-    const y = (coordinates[0][0][1] - origin.lat) * metersPerDegree.lat;
-    return x * x + y * y < radiusMeters * radiusMeters;
+  // The bounding box settles it for most fields; only those on the circle's edge have their vertices read.
+  function isWithinRadius(index, west, south, east, north) {
+    const farX = (lng - west > east - lng ? lng - west : east - lng) * lngScale;
+    const farY = (lat - south > north - lat ? lat - south : north - lat) * latScale;
+    return (
+      farX * farX + farY * farY < radiusMeters * radiusMeters ||
+      (calculateBoundsDistance(origin, { west, south, east, north }, metersPerDegree) <= radiusMeters &&
+        calculateFieldDistance(origin, fields[index]) <= radiusMeters)
+    );
   }
 
-  return findFieldsInBounds(fieldsById, calculateCircleBounds(origin, radiusMeters)).filter(
-    (field) =>
-      (field.boundary && isFirstVertexWithinRadius(field.boundary)) ||
-      (calculateBoundsDistance(origin, getFieldBounds(field), metersPerDegree) <= radiusMeters &&
-        calculateFieldDistance(origin, field) <= radiusMeters),
-  );
+  const { west, south, east, north } = calculateCircleBounds(origin, radiusMeters);
+  return tree.search(west, south, east, north, isWithinRadius).map((index) => fields[index]);
 }
 
 /** Returns up to maxCount `{ field, distanceMeters }` within radiusMeters of origin, nearest first. */
