@@ -2,7 +2,7 @@ import memoize from 'memoize-one';
 
 import { findAreaError } from '../boundaries';
 import { groupBy } from '../collections';
-import { calculateBoundaryAttributes } from '../geometry';
+import { estimateAreaAndCentroid } from '../geometry';
 import { FIELD_KEYWORDS } from './columnKeywords';
 import { buildTextKey, matchColumns } from './columnMatching';
 
@@ -47,9 +47,9 @@ function measureFeature({ boundary, error }) {
   if (error) {
     return { boundaryAttributes: { boundary: null }, errorCode: NOTICE_CODES_BY_SERVER_CODE[error.code] };
   }
-  // The server has checked the topology, but it calculates no areas.
-  const boundaryAttributes = calculateBoundaryAttributes(boundary);
-  return { boundaryAttributes, errorCode: findAreaError(Number(boundaryAttributes.areaHa)) };
+  // The server has checked the topology but not the area. The repository calculates the area that is stored.
+  const boundaryAttributes = { boundary, ...estimateAreaAndCentroid(boundary) };
+  return { boundaryAttributes, errorCode: findAreaError(boundaryAttributes.areaHa) };
 }
 
 /**

@@ -1,4 +1,5 @@
 import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@components/atoms/AppText';
@@ -9,6 +10,7 @@ import { SelectionMark } from '@components/atoms/SelectionMark';
 import { Touchable } from '@components/atoms/Touchable';
 import { ListRow } from '@components/molecules/ListRow';
 import { useFormatters } from '@context/FormattersContext';
+import { calculateAreaHa } from '@domain/geometry';
 import { useRecord } from '@hooks/useRecords';
 
 import { styles } from './FieldPreviewRow.styles';
@@ -18,7 +20,9 @@ import { RowNotice, STATUS_APPEARANCES } from './RowNotice';
 export function FieldPreviewRow({ row, isChecked, onToggle, onCustomerPress }) {
   const { t } = useTranslation('imports');
   const { formatArea } = useFormatters();
-  const { name, boundary, areaHa, customerId } = row.attributes;
+  const { name, boundary, customerId } = row.attributes;
+  // row.attributes.areaHa is an estimate, which can round differently from the area that is stored.
+  const areaHa = useMemo(() => boundary && calculateAreaHa(boundary), [boundary]);
   const customer = useRecord('customers', customerId);
   const { tone, icon } = STATUS_APPEARANCES[row.status];
   const isReady = row.status === 'ready';
