@@ -30,6 +30,7 @@ module.exports = {
   version,
   icon: './assets/icon.png',
   primaryColor: HEADER_COLOR,
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   locales: { en: { ios: PERMISSION_TEXTS.en }, de: { ios: PERMISSION_TEXTS.de } },
   ios: {

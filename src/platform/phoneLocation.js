@@ -2,6 +2,7 @@ import { openSettings } from 'expo-linking';
 import {
   Accuracy,
   getForegroundPermissionsAsync,
+  hasServicesEnabledAsync,
   requestForegroundPermissionsAsync,
   watchPositionAsync,
 } from 'expo-location';
@@ -14,9 +15,17 @@ function convertToPermission({ status, canAskAgain }) {
   return { status, canAskAgain };
 }
 
+async function checkServicesEnabled() {
+  if (!(await hasServicesEnabledAsync())) {
+    throw new Error('location services are disabled');
+  }
+}
+
 function watchPosition({ isHighAccuracy }, onPosition, onError) {
+  checkServicesEnabled().catch(onError);
   const subscriptionRequest = watchPositionAsync(
-    isHighAccuracy ? HIGH_ACCURACY_OPTIONS : STANDARD_OPTIONS,
+    // Android would ask for Google Location Accuracy on every watch, and refuse plain GPS if the user declines.
+    { ...(isHighAccuracy ? HIGH_ACCURACY_OPTIONS : STANDARD_OPTIONS), mayShowUserSettingsDialog: false },
     ({ coords }) =>
       onPosition({ lat: coords.latitude, lng: coords.longitude, accuracyMeters: coords.accuracy ?? Infinity }),
     (reason) => onError(new Error(reason)),

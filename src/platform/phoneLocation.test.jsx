@@ -47,3 +47,9 @@ test('calls onError if the native watch cannot start', async () => {
 
   await waitFor(() => expect(onError).toHaveBeenCalledWith(expect.any(Error)));
 });
+
+test('calls onError while location services are disabled', async () => {
+  const { onError } = startWatch({ areLocationServicesEnabled: false });
+
+  await waitFor(() => expect(onError).toHaveBeenCalledWith(new Error('location services are disabled')));
+});

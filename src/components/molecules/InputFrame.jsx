@@ -12,9 +12,11 @@ export function InputFrame({ label, hint, error, flex, children }) {
       </AppText>
       {children}
       {Boolean(message) && (
-        <AppText variant="caption" color={error ? 'error' : 'onSurfaceVariant'} aria-live="polite">
-          {message}
-        </AppText>
+        <Column aria-live="polite">
+          <AppText variant="caption" color={error ? 'error' : 'onSurfaceVariant'}>
+            {message}
+          </AppText>
+        </Column>
       )}
     </Column>
   );

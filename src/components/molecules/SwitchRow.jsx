@@ -7,7 +7,7 @@ export function SwitchRow({ title, subtitle, value, onChange }) {
     <ListRow
       title={title}
       subtitle={subtitle}
-      actions={<Switch aria-label={title} value={value} onValueChange={onChange} />}
+      actions={<Switch accessibilityLabel={title} value={value} onValueChange={onChange} />}
     />
   );
 }

@@ -4,9 +4,11 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 
 import { useStyles } from '@context/ThemeContext';
+import { spacing } from '@themes/layout';
 
 import { createStyles } from './ModalCard.styles';
 
+const MAX_WIDTH = 460;
 const MAX_HEIGHT_RATIO = 0.8;
 
 /** A card in the middle of the space that the keyboard leaves. It is open while it is mounted. */
@@ -14,15 +16,18 @@ export function ModalCard({ label, isFullHeight = false, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const keyboardHeight = useKeyboardState((state) => state.height);
-  const maxHeight = (useWindowDimensions().height - keyboardHeight) * MAX_HEIGHT_RATIO;
+  const windowSize = useWindowDimensions();
+  // On iOS, Paper applies maxWidth to the content but not to the card's background.
+  const width = Math.min(windowSize.width - 2 * spacing.lg, MAX_WIDTH);
+  const maxHeight = (windowSize.height - keyboardHeight) * MAX_HEIGHT_RATIO;
 
   return (
     <Portal>
       <Modal
         visible
         overlayAccessibilityLabel={t('actions.close')}
-        style={[styles.wrapper, { paddingBottom: keyboardHeight }]}
-        contentContainerStyle={styles.card}
+        style={{ paddingBottom: keyboardHeight }}
+        contentContainerStyle={[styles.card, { width }]}
         onDismiss={onClose}
       >
         <View role="dialog" aria-label={label} style={isFullHeight ? { height: maxHeight } : { maxHeight }}>

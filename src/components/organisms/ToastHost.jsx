@@ -1,5 +1,6 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -51,11 +52,14 @@ function renderToast({ type, text1, props, isVisible, hide }) {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // The library's own avoidKeyboard works on iOS only.
+  const keyboardHeight = useKeyboardState((state) => state.height);
 
   return (
     <Toast
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      avoidKeyboard={false}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET}
       config={{ success: renderToast, error: renderToast }}
     />
   );

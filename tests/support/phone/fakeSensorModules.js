@@ -8,6 +8,7 @@ async function getForegroundPermissionsAsync() {
 export const fakeLocation = {
   Accuracy: { High: 4, BestForNavigation: 6 },
   getForegroundPermissionsAsync,
+  hasServicesEnabledAsync: async () => phone.areLocationServicesEnabled,
 
   requestForegroundPermissionsAsync() {
     if (phone.locationPermission === 'undetermined') {

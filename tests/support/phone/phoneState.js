@@ -13,6 +13,7 @@ export function resetPhone() {
     languageTag: 'en-GB',
     isAirplaneMode: false,
     hasGoogleMapsKey: true,
+    areLocationServicesEnabled: true,
     locationPermission: 'undetermined',
     locationPromptResult: 'granted',
     position: null,
