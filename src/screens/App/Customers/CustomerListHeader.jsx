@@ -20,10 +20,12 @@ export function CustomerListHeader({ filterState }) {
         <PositionNotice positionState={positionState} purpose={t('filters.positionPurpose')} />
       )}
       <Column style={styles.summary}>
-        <SectionHeader
-          title={t(countKey, { matchCount, count: list.totalCount })}
-          action={hasActiveFilters(filters) && { label: t('filters.clear'), onPress: clearFilters }}
-        />
+        {matchCount > 0 && (
+          <SectionHeader
+            title={t(countKey, { matchCount, count: list.totalCount })}
+            action={hasActiveFilters(filters) && { label: t('filters.clear'), onPress: clearFilters }}
+          />
+        )}
         {list.withoutPositionCount > 0 && (
           <AppText variant="caption" style={styles.note}>
             {t('list.withoutPosition', { count: list.withoutPositionCount })}
