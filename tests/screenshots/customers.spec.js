@@ -1,5 +1,6 @@
 import { toCalendarDate } from '@domain/calendarDates';
 
+import { captureScreen } from './captureScreen';
 import { expect, test } from '../support/browser/fixtures';
 import {
   buildCustomer,
@@ -9,7 +10,6 @@ import {
   buildTaskTemplate,
   buildWorkEntry,
 } from '../support/factories';
-import { captureScreen } from './captureScreen';
 
 const BALING_OPTION = /^(Baling|Pressen),/;
 const SHOW_CUSTOMERS_BUTTON = /^(Show \d+ customers|\d+ Kunden zeigen)$/;
