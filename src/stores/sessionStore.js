@@ -35,7 +35,7 @@ export function createSessionStore(platform, deviceStorage) {
           membership: memberships.find(({ companyId }) => companyId === credentials.companyId),
           credentials,
           onTokenRefreshed: (token) => deviceStorage.saveCredentials({ ...credentials, token }),
-          onSessionExpired: () => runExclusively(() => replaceSession({ kind: 'expired', email })),
+          onSessionExpired: () => runExclusively(() => endSession(memberships, { kind: 'expired', email })),
         });
       }
       return kind === 'sample' ? openSampleWorkspace(platform, membership) : null;
@@ -87,11 +87,16 @@ export function createSessionStore(platform, deviceStorage) {
       return closedCounts.reduce((sum, count) => sum + count, countUnsentRecords(workspace.replica.getSyncItems()));
     }
 
+    /** A database with unsent work is kept for the next sign-in of its user. */
+    async function endSession(memberships, nextSession) {
+      await replaceSession(nextSession);
+      await Promise.all(memberships.map((membership) => wipeDatabaseIfSynced(platform, getDatabaseName(membership))));
+    }
+
     async function signOut({ memberships, credentials }) {
-      await replaceSession(NO_SESSION);
+      await endSession(memberships, NO_SESSION);
       // Signing out works offline. The device has forgotten the token, and the server lets it expire.
       authApi.logOut(credentials.refreshToken).catch(() => {});
-      await Promise.all(memberships.map((membership) => wipeDatabaseIfSynced(platform, getDatabaseName(membership))));
     }
 
     async function suspendSession() {

@@ -126,6 +126,16 @@ describe('signing out', () => {
   });
 });
 
+test('an expired session wipes a database without unsent work', async () => {
+  await signIn(worker);
+  server.revokeSessions();
+
+  await Promise.all([waitForSessionKind('expired'), syncNow()]);
+  await restartApp();
+
+  expect(await platform.createStorage(getDatabaseName(worker)).getAllKeys()).toEqual([]);
+});
+
 test('work that was pending when the session expired is sent after the next sign-in', async () => {
   await signIn(worker);
   await submitOffline();

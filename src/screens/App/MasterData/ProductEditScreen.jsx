@@ -7,11 +7,10 @@ import { useFormatters } from '@context/FormattersContext';
 import { UNITS } from '@domain/quantities';
 import { PRODUCT_KINDS } from '@domain/schemas/masterDataSchemas';
 
-import { ActiveSwitchCard } from './ActiveSwitchCard';
 import { FixedChoiceInput } from './FixedChoiceInput';
+import { MasterDataFormScreen } from './MasterDataFormScreen';
 import { RatesSection } from './RatesSection';
 import { useMasterDataForm } from './useMasterDataForm';
-import { FormScreen } from '../shared/FormScreen';
 
 const EMPTY_PRODUCT = { name: '', kind: 'consumable', unit: 'l', salePrice: null, purchasePrice: null };
 
@@ -21,7 +20,7 @@ export function ProductEditScreen() {
   const { form, title, isNew } = useMasterDataForm('products', EMPTY_PRODUCT);
 
   return (
-    <FormScreen title={title} form={form}>
+    <MasterDataFormScreen title={title} form={form} isNew={isNew}>
       <Card isPadded>
         <AppTextInput label={t('inputs.name')} {...form.getInputProps('name')} />
         <FixedChoiceInput
@@ -42,7 +41,6 @@ export function ProductEditScreen() {
       ) : (
         <Notice tone="neutral" message={t('productionPricing')} />
       )}
-      {!isNew && <ActiveSwitchCard form={form} />}
-    </FormScreen>
+    </MasterDataFormScreen>
   );
 }

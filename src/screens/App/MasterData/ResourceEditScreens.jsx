@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@components/atoms/Card';
 import { AppTextInput } from '@components/molecules/AppTextInput';
 
-import { ActiveSwitchCard } from './ActiveSwitchCard';
+import { MasterDataFormScreen } from './MasterDataFormScreen';
 import { RatesSection } from './RatesSection';
 import { useMasterDataForm } from './useMasterDataForm';
-import { FormScreen } from '../shared/FormScreen';
 
 const EMPTY_RESOURCE = { name: '', type: '', billPerHour: null, costPerHour: null };
 
@@ -15,7 +14,7 @@ function ResourceEditor({ table }) {
   const { form, title, isNew } = useMasterDataForm(table, EMPTY_RESOURCE);
 
   return (
-    <FormScreen title={title} form={form}>
+    <MasterDataFormScreen title={title} form={form} isNew={isNew}>
       <Card isPadded>
         <AppTextInput label={t('inputs.name')} autoCapitalize="words" {...form.getInputProps('name')} />
         {table === 'machines' && (
@@ -23,8 +22,7 @@ function ResourceEditor({ table }) {
         )}
       </Card>
       <RatesSection form={form} attributeNames={['billPerHour', 'costPerHour']} unit="hour" />
-      {!isNew && <ActiveSwitchCard form={form} />}
-    </FormScreen>
+    </MasterDataFormScreen>
   );
 }
 

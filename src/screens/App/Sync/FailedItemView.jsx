@@ -29,7 +29,7 @@ import { useShareChanges } from './useShareChanges';
 
 function listChanges(syncItem) {
   const { table, recordId, payload, baseValues } = syncItem;
-  const mine = isUpload(syncItem) ? { photoIds: [recordId] } : payload;
+  const mine = isUpload(syncItem) ? { photoIds: [recordId] } : { ...baseValues, ...payload };
   return mergeValues(table, { base: baseValues, mine, theirs: baseValues }).differences;
 }
 
