@@ -22,8 +22,13 @@ const MAP_HEIGHTS = { narrow: 170, wide: 240 };
 /** Swapped axes or a wrong UTM zone put a field at least this far from where it belongs. */
 const SUSPICIOUS_DISTANCE_METERS = 300_000;
 
+/** Borrows the map's customer status colours, so that a field is amber wherever its thumbnail is. */
+const UNSELECTED_APPEARANCES = { ready: 'idle', unassigned: 'in_progress', duplicate: 'archived' };
+
 function buildMapContent(rows) {
-  const fields = rows.filter((row) => row.status !== 'invalid').map(({ id, attributes }) => ({ id, ...attributes }));
+  const fields = rows
+    .filter((row) => row.status !== 'invalid')
+    .map(({ id, status, attributes }) => ({ id, status, ...attributes }));
   if (fields.length === 0) {
     return null;
   }
@@ -39,7 +44,7 @@ export function FieldPreviewMap({ rowGroups }) {
   const content = useMemo(() => buildMapContent(rowGroups.all), [rowGroups.all]);
   const getFieldAppearance = useMemo(() => {
     const selectedRowsById = indexById(rowGroups.selected);
-    return (field) => (selectedRowsById.has(field.id) ? 'done' : 'idle');
+    return (field) => (selectedRowsById.has(field.id) ? 'done' : UNSELECTED_APPEARANCES[field.status]);
   }, [rowGroups.selected]);
 
   if (!content) {
