@@ -1,13 +1,14 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { calculateWeekHours } from '@domain/workedHours';
 import { useMembership } from '@hooks/useMembership';
-import { useTable } from '@hooks/useRecords';
 
-/** Returns the user's hours in a week. It scans every entry, so it follows a change after the urgent render. */
+import { useTimeSnapshot } from './useTimeSnapshot';
+
+/** Returns the user's hours in a week. */
 export function useWeekHours(weekStartDate) {
   const { staffId } = useMembership();
-  const workEntries = useDeferredValue(useTable('workEntries'));
+  const workEntries = useTimeSnapshot();
 
   return useMemo(
     () => calculateWeekHours(workEntries.values(), staffId, weekStartDate),

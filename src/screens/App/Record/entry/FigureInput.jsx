@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { Pressable, TextInput, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@components/atoms/AppText';
+import { createStyles as createFrameStyles } from '@components/molecules/InputFrame.styles';
 import { useStyles, useTheme } from '@context/ThemeContext';
 
 import { createStyles } from './FigureInput.styles';
@@ -14,6 +15,7 @@ export function FigureInput({ label, text, unit, isInvalid, onChangeText, onBlur
   const { colors, isDark } = useTheme();
   const { fontScale } = useWindowDimensions();
   const styles = useStyles(createStyles);
+  const frameStyles = useStyles(createFrameStyles);
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   const textWidth = Math.max(text.length, 1) * DIGIT_WIDTH * fontScale + CARET_WIDTH;
@@ -27,7 +29,7 @@ export function FigureInput({ label, text, unit, isInvalid, onChangeText, onBlur
     <Pressable
       accessible={false}
       tabIndex={-1}
-      style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}
+      style={[frameStyles.box, styles.box, isFocused && frameStyles.focused, isInvalid && frameStyles.invalid]}
       onPress={() => inputRef.current.focus()}
     >
       <TextInput

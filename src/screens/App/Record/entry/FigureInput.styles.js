@@ -1,26 +1,21 @@
 import { StyleSheet } from 'react-native';
 
-import { radius, sizes, spacing } from '@themes/layout';
+import { sizes, spacing } from '@themes/layout';
 import { typography } from '@themes/typography';
 
 export const createStyles = (colors) =>
   StyleSheet.create({
     box: {
-      flexDirection: 'row',
       flexGrow: 1,
       flexShrink: 1,
-      alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.xs,
       minWidth: 94,
       minHeight: sizes.mainButton,
-      paddingHorizontal: spacing.xs,
-      borderColor: colors.outline,
-      borderRadius: radius.control,
-      borderWidth: 1,
+      // The text is right-aligned in a width with some slack, which pads its left side.
+      paddingLeft: 2,
+      paddingRight: spacing.sm,
     },
-    focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-    invalid: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
     text: {
       ...typography.figure,
       flexShrink: 1,

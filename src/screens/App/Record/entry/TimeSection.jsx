@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyRow } from '@components/molecules/EmptyRow';
@@ -9,17 +9,17 @@ import { listDefaultResources, listTimeRows } from '@domain/prefilledLines';
 import { isOpen, sumMinutes } from '@domain/timeLines';
 import { findOverlaps } from '@domain/timeOverlaps';
 import { useMembership } from '@hooks/useMembership';
-import { useCompany, useRecords, useTable } from '@hooks/useRecords';
+import { useCompany, useRecords } from '@hooks/useRecords';
 
 import { AllTimersRow } from './AllTimersRow';
 import { ReadOnlyFigureRow } from './ReadOnlyFigureRow';
 import { ResourcePicker } from './ResourcePicker';
 import { ResourceRows } from './ResourceRows';
 import { useIsSectionVisible } from '../useIsSectionVisible';
+import { useTimeSnapshot } from '../useTimeSnapshot';
 
-/** The search scans every entry of the workspace, so it runs after the render that a keystroke waits for. */
 function useOverlaps(workEntryId) {
-  const workEntries = useDeferredValue(useTable('workEntries'));
+  const workEntries = useTimeSnapshot();
   return useMemo(
     () => findOverlaps(findByIds(workEntries, [workEntryId]), workEntries.values()),
     [workEntries, workEntryId],
