@@ -12,8 +12,8 @@ export const FieldPolygon = memo(function FieldPolygon({ field, appearance, isSe
 
   return (
     <Polygon
-      // The native polygon keeps its old holes unless it is created again.
-      key={field.boundary.coordinates.slice(1).join()}
+      // Unless it is created again, the native polygon keeps its old holes, and on iOS loses its path when zIndex changes.
+      key={[isSelected || isCurrent, ...field.boundary.coordinates.slice(1)].join()}
       testID={`polygon-${field.id}`}
       coordinates={exterior}
       holes={holes}

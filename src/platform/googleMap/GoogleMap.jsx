@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { Fragment, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Circle, PROVIDER_GOOGLE } from 'react-native-maps';
 
@@ -7,6 +7,7 @@ import { listSymbols, NO_INSETS } from '@components/organisms/mapProps';
 import { useFocusOverride } from '@components/organisms/useFocusOverride';
 import { useTheme } from '@context/ThemeContext';
 import { getMetersPerDegree, padBounds } from '@domain/bounds';
+import { compareStrings } from '@domain/collections';
 import { findContainingField, findFieldsInBounds } from '@domain/fieldIndex';
 import { getMapColors, mapStrokeWidths } from '@themes/mapColors';
 
@@ -33,6 +34,13 @@ function buildViewport(region, widthDp) {
   };
 }
 
+/** The order is stable because iOS loses the path of a polygon that moves among its siblings. */
+function listVisibleFields(fields, bounds) {
+  return findFieldsInBounds(fields, bounds, MAX_FIELD_COUNT).sort((first, second) =>
+    compareStrings(first.id, second.id),
+  );
+}
+
 /** @param {import('@components/organisms/mapProps').MapProps & { onReady: () => void }} props */
 export function GoogleMap(mapProps) {
   const { fields, focusBounds, insets = NO_INSETS, position, radiusMeters, draft, onFieldPress, onPress } = mapProps;
@@ -40,26 +48,26 @@ export function GoogleMap(mapProps) {
   const isSatellite = mapProps.mapType !== 'road';
   const mapColors = getMapColors({ isDark, isSatellite });
   const mapRef = useRef(null);
-  const [isReady, setIsReady] = useState(false);
+  const [readyCount, setReadyCount] = useState(0);
   const [width, setWidth] = useState(0);
   const [initialRegion] = useState(() => convertBoundsToRegion(focusBounds));
   const [region, setRegion] = useState(initialRegion);
   const uncoveredWidth = width - insets.left - insets.right;
   const viewport = useMemo(() => buildViewport(region, uncoveredWidth), [region, uncoveredWidth]);
-  const visibleFields = useMemo(() => findFieldsInBounds(fields, viewport.bounds, MAX_FIELD_COUNT), [fields, viewport]);
+  const visibleFields = useMemo(() => listVisibleFields(fields, viewport.bounds), [fields, viewport]);
 
   const { isOverridden, startUserMove } = useFocusOverride(focusBounds, mapProps.onUserMove);
 
   // On Android, fitting bounds throws before the map has a size, and a change of padding cancels the animation.
-  const canMoveCamera = isReady && width > 0 && !isOverridden;
+  const canMoveCamera = readyCount > 0 && width > 0 && !isOverridden;
   useEffect(() => {
     if (canMoveCamera) {
       mapRef.current.animateToRegion(convertBoundsToRegion(focusBounds), CAMERA_DURATION_MS);
     }
-  }, [canMoveCamera, focusBounds, insets.top, insets.bottom, insets.left]);
+  }, [canMoveCamera, readyCount, focusBounds, insets.top, insets.bottom, insets.left]);
 
   function handleMapReady() {
-    setIsReady(true);
+    setReadyCount((count) => count + 1);
     mapProps.onReady();
   }
 
@@ -103,35 +111,38 @@ export function GoogleMap(mapProps) {
         onRegionChangeStart={(_region, { isGesture }) => isGesture && startUserMove()}
         onRegionChangeComplete={(nextRegion) => setRegion(nextRegion)}
       >
-        <FieldPolygons
-          fields={visibleFields}
-          getFieldAppearance={mapProps.getFieldAppearance}
-          selectedFieldId={mapProps.selectedFieldId}
-          mapColors={mapColors}
-          onFieldPress={onFieldPress}
-        />
-        {position && radiusMeters > 0 && (
-          <Circle
-            testID="radius-ring"
-            center={convertPositionToCoordinate(position)}
-            radius={radiusMeters}
-            fillColor="transparent"
-            strokeColor={mapColors.ring}
-            strokeWidth={mapStrokeWidths.ring}
-          />
-        )}
-        {listSymbols(visibleFields, mapProps).map((symbol) => (
-          <SymbolMarker
-            key={symbol.key}
-            testID={`symbol-${symbol.key}`}
-            position={symbol.position}
-            kind={symbol.kind}
-            appearance={symbol.appearance}
+        {/* After a tab switch, Android restores overlays as they first were and sends onMapReady again. */}
+        <Fragment key={readyCount}>
+          <FieldPolygons
+            fields={visibleFields}
+            getFieldAppearance={mapProps.getFieldAppearance}
+            selectedFieldId={mapProps.selectedFieldId}
             mapColors={mapColors}
-            onPress={() => handleSymbolPress(symbol)}
+            onFieldPress={onFieldPress}
           />
-        ))}
-        {draft && <DraftOverlay draft={draft} viewport={viewport} mapColors={mapColors} />}
+          {position && radiusMeters > 0 && (
+            <Circle
+              testID="radius-ring"
+              center={convertPositionToCoordinate(position)}
+              radius={radiusMeters}
+              fillColor="transparent"
+              strokeColor={mapColors.ring}
+              strokeWidth={mapStrokeWidths.ring}
+            />
+          )}
+          {listSymbols(visibleFields, mapProps).map((symbol) => (
+            <SymbolMarker
+              key={symbol.key}
+              testID={`symbol-${symbol.key}`}
+              position={symbol.position}
+              kind={symbol.kind}
+              appearance={symbol.appearance}
+              mapColors={mapColors}
+              onPress={() => handleSymbolPress(symbol)}
+            />
+          ))}
+          {draft && <DraftOverlay draft={draft} viewport={viewport} mapColors={mapColors} />}
+        </Fragment>
       </MapView>
       {visibleFields.length === MAX_FIELD_COUNT && <ZoomHint insets={insets} />}
     </View>
