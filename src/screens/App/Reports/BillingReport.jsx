@@ -1,16 +1,15 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@components/atoms/Card';
 import { FigureRow } from '@components/molecules/FigureRow';
 import { Notice } from '@components/molecules/Notice';
-import { CardList } from '@components/organisms/CardList';
 import { useFormatters } from '@context/FormattersContext';
 
 import { CustomerInvoices } from './CustomerInvoices';
 import { MarkInvoicedSheet } from './MarkInvoicedSheet';
+import { ReportList } from './ReportList';
 
-export function BillingReport({ report, periodRow, ...listProps }) {
+export function BillingReport({ report, ...listProps }) {
   const { t } = useTranslation('reports');
   const { formatMoney } = useFormatters();
   // The sheet keeps the row as it was opened, so the repository can refuse an amount that changed meanwhile.
@@ -23,18 +22,13 @@ export function BillingReport({ report, periodRow, ...listProps }) {
 
   return (
     <>
-      <CardList
+      <ReportList
         sections={sections}
-        header={
-          <>
-            <Card>
-              {periodRow}
-              {report.rows.length > 0 && <FigureRow figures={figures} />}
-            </Card>
-            {report.outsidePeriodOrderCount > 0 && (
-              <Notice tone="warning" message={t('billing.ordersOutside', { count: report.outsidePeriodOrderCount })} />
-            )}
-          </>
+        totals={<FigureRow figures={figures} />}
+        annotation={
+          report.outsidePeriodOrderCount > 0 && (
+            <Notice tone="warning" message={t('billing.ordersOutside', { count: report.outsidePeriodOrderCount })} />
+          )
         }
         renderItem={(row) => <CustomerInvoices row={row} onMarkInvoiced={() => setOpenRow(row)} />}
         {...listProps}

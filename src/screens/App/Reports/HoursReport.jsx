@@ -1,14 +1,13 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@components/atoms/Card';
 import { AmountRow } from '@components/molecules/AmountRow';
 import { FigureRow } from '@components/molecules/FigureRow';
 import { Notice } from '@components/molecules/Notice';
-import { CardList } from '@components/organisms/CardList';
 import { useFormatters } from '@context/FormattersContext';
 import { toggleItem } from '@domain/collections';
 
+import { ReportList } from './ReportList';
 import { ResourceHoursRow } from './ResourceHoursRow';
 
 /** Returns one list item per person or machine, followed by one per day if it is expanded. */
@@ -20,7 +19,7 @@ function buildListItems(rows, expandedIds) {
   });
 }
 
-export function HoursReport({ report, periodRow, ...listProps }) {
+export function HoursReport({ report, ...listProps }) {
   const { t } = useTranslation('reports');
   const { formatDuration, formatFullDate, formatNumber } = useFormatters();
   const [expandedIds, setExpandedIds] = useState([]);
@@ -47,18 +46,13 @@ export function HoursReport({ report, periodRow, ...listProps }) {
   }
 
   return (
-    <CardList
+    <ReportList
       sections={sections}
-      header={
-        <>
-          <Card>
-            {periodRow}
-            {report.rows.length > 0 && <FigureRow figures={figures} />}
-          </Card>
-          {report.draftMinutes > 0 && (
-            <Notice message={t('hours.drafts', { duration: formatDuration(report.draftMinutes) })} />
-          )}
-        </>
+      totals={<FigureRow figures={figures} />}
+      annotation={
+        report.draftMinutes > 0 && (
+          <Notice message={t('hours.drafts', { duration: formatDuration(report.draftMinutes) })} />
+        )
       }
       renderItem={renderItem}
       {...listProps}

@@ -2,15 +2,14 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@components/atoms/AppText';
-import { Card } from '@components/atoms/Card';
 import { ChartLegend } from '@components/molecules/ChartLegend';
-import { CardList } from '@components/organisms/CardList';
 
+import { ReportList } from './ReportList';
 import { TASK_CHART_COLORS, TaskChartRow } from './TaskChartRow';
 import { TotalsFigures } from '../shared/TotalsFigures';
 
 /** A bar chart of revenue per task template, with each bar divided into cost and margin. */
-export function TaskReport({ report, periodRow, ...listProps }) {
+export function TaskReport({ report, ...listProps }) {
   const { t } = useTranslation('reports');
   const sections = useMemo(
     () => [{ items: report.rows.map((row) => ({ id: row.taskTemplate.id, ...row })) }],
@@ -25,17 +24,10 @@ export function TaskReport({ report, periodRow, ...listProps }) {
   ];
 
   return (
-    <CardList
+    <ReportList
       sections={sections}
-      header={
-        <>
-          <Card>
-            {periodRow}
-            {hasRows && <TotalsFigures totals={report} />}
-          </Card>
-          {hasRows && <ChartLegend items={legendItems} />}
-        </>
-      }
+      totals={<TotalsFigures totals={report} />}
+      annotation={hasRows && <ChartLegend items={legendItems} />}
       footer={<AppText variant="caption">{t('tasks.footnote')}</AppText>}
       renderItem={(row) => <TaskChartRow row={row} maxAmount={maxAmount} />}
       {...listProps}
