@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { confirmQuestion } from '@tests/support/confirmQuestion';
+import { doubleTapText, waitForDoubleTapInterval } from '@tests/support/doubleTap';
 import { owner, worker } from '@tests/support/recordingWorkspace';
 import { navigateTo, openTab, renderApp } from '@tests/support/renderApp';
 import {
@@ -50,10 +51,20 @@ test('lets a worker start an order and mark it done', async () => {
   const server = await openOrder({ membership: worker, orderStatus: 'open' });
 
   await pressText('Start order');
+  await waitForDoubleTapInterval();
   await pressText('Mark as done');
   await confirmQuestion();
 
   await waitFor(() => expect(server.getRecord(mowingOrder.id).status).toBe('done'));
+});
+
+test('a double tap on Start does not mark the order done', async () => {
+  const server = await openOrder({ orderStatus: 'open' });
+
+  await doubleTapText('Start order', 'Mark as done');
+
+  await waitFor(() => expect(server.getRecord(mowingOrder.id).status).toBe('in_progress'));
+  expect(screen.getByText('Mark as done')).toBeOnTheScreen();
 });
 
 test('marks a done order invoiced after naming its amount', async () => {

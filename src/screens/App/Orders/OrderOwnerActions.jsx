@@ -7,6 +7,7 @@ import { Button } from '@components/atoms/Button';
 import { useConfirmation } from '@context/ConfirmationContext';
 import { canDeleteOrder, getPreviousStatus } from '@domain/orderRules';
 import { showToast, useAction } from '@hooks/useAction';
+import { useDoubleTapGuard } from '@hooks/useDoubleTapGuard';
 import { useMembership } from '@hooks/useMembership';
 import { useRecords } from '@hooks/useRecords';
 import { useRepository } from '@hooks/useRepository';
@@ -18,6 +19,7 @@ export function OrderOwnerActions({ order }) {
   const records = useRecords();
   const orderRepository = useRepository(createOrderRepository);
   const runAction = useAction();
+  const runOnce = useDoubleTapGuard();
   const requestConfirmation = useConfirmation();
   const previousStatus = getPreviousStatus(order, useMembership());
   const stepBackLabel = previousStatus && t('steps.back', { status: t(`status.${previousStatus}`) });
@@ -45,10 +47,22 @@ export function OrderOwnerActions({ order }) {
   return (
     <>
       {previousStatus && (
-        <Button label={stepBackLabel} icon={faRotateLeft} variant="neutral" size="medium" onPress={stepOrderBack} />
+        <Button
+          label={stepBackLabel}
+          icon={faRotateLeft}
+          variant="neutral"
+          size="medium"
+          onPress={() => runOnce(stepOrderBack)}
+        />
       )}
       {canDeleteOrder(records, order) && (
-        <Button label={t('delete.label')} icon={faTrash} variant="danger" size="medium" onPress={deleteOrder} />
+        <Button
+          label={t('delete.label')}
+          icon={faTrash}
+          variant="danger"
+          size="medium"
+          onPress={() => runOnce(deleteOrder)}
+        />
       )}
     </>
   );

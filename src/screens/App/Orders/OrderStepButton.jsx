@@ -10,6 +10,7 @@ import { useFormatters } from '@context/FormattersContext';
 import { getOrderWorkEntriesWithStatus } from '@domain/orderRules';
 import { calculateInvoiceAmount } from '@domain/orderTotals';
 import { useAction } from '@hooks/useAction';
+import { useDoubleTapGuard } from '@hooks/useDoubleTapGuard';
 import { useIsOwner } from '@hooks/useMembership';
 import { useOpenScreen } from '@hooks/useOpenScreen';
 import { useRecords } from '@hooks/useRecords';
@@ -24,10 +25,14 @@ export function OrderStepButton({ order, nextStatus }) {
   const isOwner = useIsOwner();
   const orderRepository = useRepository(createOrderRepository);
   const runAction = useAction();
+  const runOnce = useDoubleTapGuard();
   const requestConfirmation = useConfirmation();
   const openScreen = useOpenScreen();
   const submittedWorkEntries = getOrderWorkEntriesWithStatus(records, order.id, 'submitted');
   const label = t(`steps.${nextStatus}`);
+
+  const startOrder = () => runAction(() => orderRepository.startOrder(order.id));
+  const openReview = () => openScreen('ReviewDetail', { workEntryId: submittedWorkEntries[0].id });
 
   async function markOrderDone() {
     // A worker cannot step an order back, so a stray tap must not finish it.
@@ -53,19 +58,19 @@ export function OrderStepButton({ order, nextStatus }) {
   }
 
   if (nextStatus === 'in_progress') {
-    return <Button label={label} icon={faFlag} onPress={() => runAction(() => orderRepository.startOrder(order.id))} />;
+    return <Button label={label} icon={faFlag} onPress={() => runOnce(startOrder)} />;
   }
   if (nextStatus === 'done') {
-    return <Button label={label} icon={faCheck} onPress={markOrderDone} />;
+    return <Button label={label} icon={faCheck} onPress={() => runOnce(markOrderDone)} />;
   }
   if (submittedWorkEntries.length > 0) {
     return (
       <Button
         label={t('steps.reviewFirst', { count: submittedWorkEntries.length })}
         icon={faInbox}
-        onPress={() => openScreen('ReviewDetail', { workEntryId: submittedWorkEntries[0].id })}
+        onPress={() => runOnce(openReview)}
       />
     );
   }
-  return <Button label={label} icon={faFileInvoice} onPress={markOrderInvoiced} />;
+  return <Button label={label} icon={faFileInvoice} onPress={() => runOnce(markOrderInvoiced)} />;
 }

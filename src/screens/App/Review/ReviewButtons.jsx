@@ -34,7 +34,12 @@ export function ReviewButtons({ workEntry, order, sequence, isInHeader }) {
         size="large"
         onPress={() => openScreen('WorkEntry', { workEntryId: workEntry.id })}
       />
-      <Button {...mainAction} flex={isInHeader ? undefined : 1} />
+      <Button
+        label={mainAction.label}
+        icon={mainAction.icon}
+        flex={isInHeader ? undefined : 1}
+        onPress={() => sequence.runOnce(mainAction.onPress)}
+      />
     </Row>
   );
 }

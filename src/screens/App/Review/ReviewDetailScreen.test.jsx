@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { doubleTapText, waitForDoubleTapInterval } from '@tests/support/doubleTap';
 import { buildOrder } from '@tests/support/factories';
 import { setAirplaneMode } from '@tests/support/phone/phoneControls';
 import { baling, customer, owner } from '@tests/support/recordingWorkspace';
@@ -54,10 +55,20 @@ test('accepts an entry on an invoiced order after a move to a new order', async 
   const { getServerEntry } = await openReview(buildSubmittedEntry(), { orderStatus: 'invoiced' });
 
   await pressText('Move to a new order');
+  await waitForDoubleTapInterval();
   await pressText('Accept');
 
   await waitFor(() => expect(getServerEntry().status).toBe('accepted'));
   expect(getServerEntry().orderId).not.toBe(mowingOrder.id);
+});
+
+test('a double tap on Move does not accept the entry', async () => {
+  const { getServerEntry } = await openReview(buildSubmittedEntry(), { orderStatus: 'invoiced' });
+
+  await doubleTapText('Move to a new order', 'Accept');
+
+  await waitFor(() => expect(getServerEntry().orderId).not.toBe(mowingOrder.id));
+  expect(screen.getByText('Accept')).toBeOnTheScreen();
 });
 
 test('offers the current prices after reopening', async () => {

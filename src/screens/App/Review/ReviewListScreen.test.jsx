@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { doubleTapText } from '@tests/support/doubleTap';
 import { setWindowSize } from '@tests/support/phone/phoneControls';
 import { millField, owner, worker } from '@tests/support/recordingWorkspace';
 import { navigateTo, openTab, renderApp } from '@tests/support/renderApp';
@@ -34,6 +35,16 @@ test('opens the next entry after an acceptance', async () => {
   await pressText('Accept and next');
 
   expect(await screen.findByText(AREA_WARNING)).toBeOnTheScreen();
+});
+
+test('a double tap does not accept the next entry unseen', async () => {
+  const { listStatuses } = await openInbox();
+  await pressText('€100.00');
+
+  await doubleTapText('Accept and next', 'Accept');
+
+  await waitFor(() => expect(listStatuses()).toEqual(['accepted', 'submitted']));
+  expect(screen.getByText(AREA_WARNING)).toBeOnTheScreen();
 });
 
 test('Undo puts an accepted entry back into the inbox', async () => {

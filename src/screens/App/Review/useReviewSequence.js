@@ -1,15 +1,13 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useDebouncedCallback } from 'use-debounce';
 
 import { usePlatform } from '@context/PlatformContext';
 import { findNextWorkEntry } from '@domain/reviewInbox';
 import { showToast, useAction } from '@hooks/useAction';
+import { useDoubleTapGuard } from '@hooks/useDoubleTapGuard';
 import { useRecords } from '@hooks/useRecords';
 import { useRepository } from '@hooks/useRepository';
 import { createReviewRepository } from '@repositories/reviewRepository';
-
-const DOUBLE_TAP_MS = 400;
 
 function useIsOpenedFromInbox() {
   const { key } = useRoute();
@@ -26,6 +24,8 @@ export function useReviewSequence(workEntryId) {
   const records = useRecords();
   const reviewRepository = useRepository(createReviewRepository);
   const runAction = useAction();
+  // The buttons remount with each work entry, so the guard that spans two of them lives here.
+  const runOnce = useDoubleTapGuard();
   const nextWorkEntry = useIsOpenedFromInbox() ? findNextWorkEntry(records, workEntryId) : undefined;
 
   function openNextWorkEntry() {
@@ -50,7 +50,7 @@ export function useReviewSequence(workEntryId) {
   return {
     hasNextWorkEntry: Boolean(nextWorkEntry),
     openNextWorkEntry,
-    // The second tap of a double tap would accept the next work entry unseen.
-    acceptWorkEntry: useDebouncedCallback(acceptWorkEntry, DOUBLE_TAP_MS, { leading: true, trailing: false }),
+    acceptWorkEntry,
+    runOnce,
   };
 }
