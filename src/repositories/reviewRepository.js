@@ -59,12 +59,14 @@ export function createReviewRepository({ replica, createId, getMembership }) {
         return [buildReviewChange(getWorkEntryWithStatus(records, workEntryId, 'submitted'), payload)];
       }),
 
+    /** The work entry keeps its area, and only those fields that belong to the customer of orderId. */
     moveWorkEntry: (workEntryId, orderId) =>
       writeAsOwner((records) => {
         const workEntry = getWorkEntryWithStatus(records, workEntryId, 'submitted');
         const order = getExistingRecord(records, 'orders', orderId);
         checkNotInvoiced(order);
-        return [buildReviewChange(workEntry, { orderId }), ...buildForwardSteps(order, 'in_progress')];
+        const fieldIds = workEntry.fieldIds.filter((id) => records.fields.get(id)?.customerId === order.customerId);
+        return [buildReviewChange(workEntry, { orderId, fieldIds }), ...buildForwardSteps(order, 'in_progress')];
       }),
 
     /** The new order has the customer and the task template of the current one. */

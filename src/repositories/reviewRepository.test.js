@@ -119,6 +119,19 @@ describe('moveWorkEntry', () => {
     expect(currentOrder).toMatchObject({ id: targetOrder.id, status: expectedStatus });
   });
 
+  test.each([
+    ['keeps the fields within one customer', customer.id, [millField.id]],
+    ["drops the fields for another customer's order", 'other-customer-id', []],
+  ])('%s', async (_, customerId, expectedFieldIds) => {
+    const targetOrder = buildOrder({ customerId });
+    const workEntry = buildSubmittedEntry({ fieldIds: [millField.id] });
+    const { repository, getEntry } = await setUpRepository(workEntry, { orders: [mowingOrder, targetOrder] });
+
+    await repository.moveWorkEntry(workEntry.id, targetOrder.id);
+
+    expect(getEntry()).toMatchObject({ fieldIds: expectedFieldIds, areaHa: workEntry.areaHa });
+  });
+
   test('rejects an invoiced target', async () => {
     await expect(moveToOrderWithStatus('invoiced')).rejects.toMatchObject({ code: 'orders:errors.invoiced' });
   });
