@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@components/atoms/AppText';
+import { Button } from '@components/atoms/Button';
 import { EmailInput } from '@components/molecules/EmailInput';
 import { Notice } from '@components/molecules/Notice';
 import { SecretInput } from '@components/molecules/SecretInput';
@@ -9,11 +10,12 @@ import { signInSchema } from '@domain/schemas/accountSchemas';
 import { useForm } from '@hooks/useForm';
 import { useSession } from '@hooks/useSession';
 
+import { NewUserSection } from './NewUserSection';
 import { useCompleteLogin } from './useCompleteLogin';
 import { ConnectionNotice } from '../App/shared/ConnectionNotice';
 import { FormScreen } from '../App/shared/FormScreen';
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const { authApi, session } = useSession();
   const completeLogin = useCompleteLogin();
@@ -23,6 +25,10 @@ export function SignInScreen() {
     schema: signInSchema,
     onSubmit: async ({ email, password }) => completeLogin(await authApi.logIn({ email: email.trim(), password })),
   });
+
+  function openRouteWithEmail(routeName) {
+    navigation.navigate(routeName, { email: form.values.email });
+  }
 
   return (
     <FormScreen title={t('signIn.title')} form={form} submitLabel={t('signIn.title')} hasDiscardGuard={false}>
@@ -48,6 +54,13 @@ export function SignInScreen() {
         onSubmitEditing={form.submitForm}
         {...form.getInputProps('password')}
       />
+      <Button
+        label={t('reset.link')}
+        variant="text"
+        size="medium"
+        onPress={() => openRouteWithEmail('ResetPassword')}
+      />
+      <NewUserSection onOpenRoute={openRouteWithEmail} />
     </FormScreen>
   );
 }

@@ -1,0 +1,29 @@
+import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@components/atoms/AppText';
+import { IconTile } from '@components/atoms/IconTile';
+import { ListRow } from '@components/molecules/ListRow';
+import { useFormatters } from '@context/FormattersContext';
+import { toCalendarDate } from '@domain/calendarDates';
+import { useNow } from '@hooks/useNow';
+
+export function InvitationRow({ invitation, onPress }) {
+  const { t } = useTranslation('account');
+  const { formatDate } = useFormatters();
+  const isExpired = new Date(invitation.expiresAt) <= useNow();
+  const parameters = { role: t(`roles.${invitation.role}`), date: formatDate(toCalendarDate(invitation.expiresAt)) };
+
+  return (
+    <ListRow
+      title={invitation.displayName}
+      subtitle={invitation.email}
+      leading={<IconTile isRound icon={faEnvelope} tone={isExpired ? 'error' : 'warning'} />}
+      onPress={onPress}
+    >
+      <AppText variant="caption" color={isExpired ? 'error' : 'onSurfaceVariant'}>
+        {t(isExpired ? 'invitations.expired' : 'invitations.validUntil', parameters)}
+      </AppText>
+    </ListRow>
+  );
+}
