@@ -14,7 +14,7 @@ function buildDelete(table, recordId) {
   return { table, recordId, op: 'delete', payload: {} };
 }
 
-export function createCustomerRepository({ replica, createId, getMembership }) {
+export function createCustomerRepository({ replica, createId, getMembership, isSampleMode = false }) {
   function changeCustomer(customerId, buildChanges) {
     return replica.write((records) => {
       checkOwner(getMembership());
@@ -53,14 +53,18 @@ export function createCustomerRepository({ replica, createId, getMembership }) {
     return changeCustomer(customerId, () => [buildUpsert(customerId, { archived: false })]);
   }
 
-  /** Deletes the customer with its fields, or archives it if it is in use. */
+  /**
+   * Deletes the customer with its fields, or archives it if it is in use. The server deletes the fields that it holds,
+   * because it must keep them if another device has created an order meanwhile.
+   */
   function deleteCustomer(customerId) {
     return changeCustomer(customerId, (records) => {
       if (isCustomerInUse(records, customerId)) {
         return [buildUpsert(customerId, { archived: true })];
       }
       const fields = getFieldsByCustomerId(records.fields).get(customerId) ?? [];
-      return [...fields.map((field) => buildDelete('fields', field.id)), buildDelete('customers', customerId)];
+      const localFields = fields.filter((field) => isSampleMode || field.version === 0);
+      return [...localFields.map((field) => buildDelete('fields', field.id)), buildDelete('customers', customerId)];
     });
   }
 

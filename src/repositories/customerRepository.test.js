@@ -9,13 +9,13 @@ const ATTRIBUTES = { name: 'de Wiese, Gut', town: 'bad münder' };
 const customer = buildCustomer({ phone: '0171 3920011' });
 const field = buildField({ customerId: customer.id });
 
-async function openRepository({ records, role = 'owner' } = {}) {
+async function openRepository({ records, role = 'owner', isSampleMode } = {}) {
   const context = await createRepositoryContext({
     records: { customers: [customer], ...records },
     membership: buildMembership({ role }),
   });
   return {
-    repository: createCustomerRepository(context),
+    repository: createCustomerRepository({ ...context, isSampleMode }),
     replica: context.replica,
     getCustomer: (customerId = customer.id) => context.replica.getRecords().customers.get(customerId),
   };
@@ -101,8 +101,25 @@ test('restoreCustomer clears archived', async () => {
 });
 
 describe('deleteCustomer', () => {
-  test('deletes a customer without orders, and its fields', async () => {
+  test('leaves the deletion of confirmed fields to the server', async () => {
     const { repository, replica } = await openRepository({ records: { fields: [field] } });
+
+    await repository.deleteCustomer(customer.id);
+
+    expect(replica.getSyncItems()).toMatchObject([{ table: 'customers', op: 'delete' }]);
+  });
+
+  test('deletes a field that the server has not confirmed', async () => {
+    const { repository, replica } = await openRepository();
+    await replica.write(() => [{ table: 'fields', recordId: field.id, op: 'upsert', payload: field }]);
+
+    await repository.deleteCustomer(customer.id);
+
+    expect(replica.getRecords().fields.size).toBe(0);
+  });
+
+  test('deletes the customer and its fields in sample mode', async () => {
+    const { repository, replica } = await openRepository({ records: { fields: [field] }, isSampleMode: true });
 
     await repository.deleteCustomer(customer.id);
 
