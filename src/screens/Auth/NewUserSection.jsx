@@ -1,4 +1,4 @@
-import { faEnvelopeOpenText } from '@fortawesome/free-solid-svg-icons/faEnvelopeOpenText';
+import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
 import { faSeedling } from '@fortawesome/free-solid-svg-icons/faSeedling';
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +18,7 @@ export function NewUserSection({ onOpenRoute }) {
       <ListRow
         title={t('join.link')}
         subtitle={t('join.linkHint')}
-        leading={<IconTile icon={faEnvelopeOpenText} />}
+        leading={<IconTile icon={faEnvelope} />}
         onPress={() => onOpenRoute('Join')}
       />
       {registrationStatus?.isEnabled && (

@@ -1,8 +1,10 @@
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@components/atoms/AppText';
 import { Card } from '@components/atoms/Card';
 import { AppTextInput } from '@components/molecules/AppTextInput';
+import { InputFrame } from '@components/molecules/InputFrame';
 import { Notice } from '@components/molecules/Notice';
 import { memberSchema } from '@domain/schemas/accountSchemas';
 import { parseAttributes } from '@domain/schemas/attributeSchemas';
@@ -39,7 +41,7 @@ function MemberForm({ member, onDone }) {
   const staff = useRecord('staff', form.values.staffId);
 
   return (
-    <FormScreen title={member.displayName} subtitle={account?.email ?? t(`roles.${member.role}`)} form={form}>
+    <FormScreen title={member.displayName} subtitle={t(`roles.${member.role}`)} form={form}>
       <ConnectionNotice />
       <Card isPadded>
         <AppTextInput label={t('member.name')} autoCapitalize="words" {...form.getInputProps('displayName')} />
@@ -48,6 +50,11 @@ function MemberForm({ member, onDone }) {
           onClear={() => form.setFieldValue('staffId', null)}
           {...form.getInputProps('staffId')}
         />
+        {account && (
+          <InputFrame label={t('member.email')}>
+            <AppText selectable>{account.email}</AppText>
+          </InputFrame>
+        )}
       </Card>
       {staff && <StaffRatesCard staff={staff} />}
       {isLastOwner(membershipsById, member) ? (

@@ -1,4 +1,4 @@
-import { faEnvelopeOpenText } from '@fortawesome/free-solid-svg-icons/faEnvelopeOpenText';
+import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,7 +25,7 @@ export function CodeStep({ codeRequest, children, ...stepProps }) {
   return (
     <StepScreen
       stepNumber={2}
-      icon={faEnvelopeOpenText}
+      icon={faEnvelope}
       heading={t('code.heading')}
       message={t('code.message', { email })}
       onBack={editEmail}

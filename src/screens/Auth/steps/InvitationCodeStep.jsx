@@ -1,4 +1,4 @@
-import { faEnvelopeOpenText } from '@fortawesome/free-solid-svg-icons/faEnvelopeOpenText';
+import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,7 +22,7 @@ export function InvitationCodeStep({ initialEmail = '', onSubmit, ...stepProps }
   return (
     <StepScreen
       form={form}
-      icon={faEnvelopeOpenText}
+      icon={faEnvelope}
       heading={t('join.heading')}
       message={t('join.message')}
       {...stepProps}
