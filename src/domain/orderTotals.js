@@ -1,5 +1,5 @@
 import { findByIds } from './collections';
-import { getOrderWorkEntries, getOrderWorkEntriesWithStatus } from './orderRules';
+import { getOrderWorkEntries } from './orderRules';
 import { calculateTotals } from './pricing';
 import { sumAreas } from './workedArea';
 
@@ -23,7 +23,12 @@ export function calculateOrderTotals(records, order) {
 
 /** Returns the rounded revenue of the accepted work entries of order. */
 export function calculateInvoiceAmount(records, order) {
-  return roundAmount(calculateTotals(records, getOrderWorkEntriesWithStatus(records, order.id, 'accepted')).revenue);
+  return sumAcceptedRevenue(records, getOrderWorkEntries(records, order.id));
+}
+
+export function sumAcceptedRevenue(records, workEntries) {
+  const acceptedEntries = workEntries.filter((workEntry) => workEntry.status === 'accepted');
+  return roundAmount(calculateTotals(records, acceptedEntries).revenue);
 }
 
 /** Returns margin as a whole percentage of revenue, or null without revenue. */

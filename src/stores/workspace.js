@@ -67,7 +67,7 @@ async function openLocalWorkspace(platform, { databaseName, membership, isSample
     recordsStore,
     syncStatusStore,
     selectMembership,
-    repositoryContext: { replica, photoStorage, createId, getNow, getMembership },
+    repositoryContext: { replica, photoStorage, createId, getNow, getMembership, isSampleMode },
     replica,
     resolvePhotoUri: createPhotoResolver({ photoStorage }),
     apiClient: null,

@@ -5,6 +5,7 @@ const COALESCING_KINDS = {
   create: ['update', 'orderStep', 'delete'],
   update: ['update', 'delete'],
   orderStep: ['orderStep'],
+  invoice: ['invoice'],
 };
 
 export function canCoalesce(earlierItem, laterItem) {
@@ -15,9 +16,10 @@ export function canCoalesce(earlierItem, laterItem) {
   if (earlierItem.status === 'failed') {
     return true;
   }
-  // The server refuses this step if it overtakes the acceptance of the order's entries.
-  const isInvoicing = laterItem.payload.status === 'invoiced';
-  return earlierItem.status === 'pending' && earlierItem.sentAt === null && !isInvoicing;
+  // The server refuses this edit if it overtakes the reopening of the order's entries.
+  const { table, payload } = laterItem;
+  const isReassigningOrder = table === 'orders' && ('customerId' in payload || 'taskTemplateId' in payload);
+  return earlierItem.status === 'pending' && earlierItem.sentAt === null && !isReassigningOrder;
 }
 
 /**

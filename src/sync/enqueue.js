@@ -1,5 +1,6 @@
 import { MAX_NAME_LENGTH } from '@domain/limits';
 import { hasReachedStatus } from '@domain/orderRules';
+import { calculateInvoiceAmount } from '@domain/orderTotals';
 import { getSyncItemsByRecordId } from '@domain/syncStates';
 
 import { pickValues } from './attributeValues';
@@ -33,6 +34,9 @@ function getUpdateKind(table, record, payload, role) {
   if (table === 'workEntries' && record.status === 'accepted' && 'status' in payload) {
     return 'reopen';
   }
+  if (table === 'orders' && payload.status === 'invoiced') {
+    return 'invoice';
+  }
   return table === 'orders' && isOrderStep(record, payload, role) ? 'orderStep' : 'update';
 }
 
@@ -44,7 +48,7 @@ function pickShortUnits(table, values) {
 }
 
 /** Returns the content of the item for change, or null if change has no effect on record. */
-function describeChange(change, record, role) {
+function describeChange(change, record, context) {
   const { table, op, payload, baseRecord } = change;
   if (op === 'delete') {
     return record && !record.deletedAt ? { kind: 'delete', baseValues: toPayload(baseRecord ?? record) } : null;
@@ -57,7 +61,10 @@ function describeChange(change, record, role) {
   if (isEmptyPatch(patch)) {
     return null;
   }
-  const kind = getUpdateKind(table, seenValues, patch.payload, role);
+  const kind = getUpdateKind(table, seenValues, patch.payload, context.role);
+  if (kind === 'invoice') {
+    return { kind, ...patch, seenAmount: calculateInvoiceAmount(context.records, record).toFixed() };
+  }
   return kind === 'accept'
     ? { kind, payload: patch.payload, baseValues: seenValues }
     : { kind, ...patch, contextValues: pickShortUnits(table, seenValues) };
@@ -71,7 +78,7 @@ function enqueueChange(queuedItems, change, context) {
   }
   const confirmedRecord = context.getConfirmedRecord(table, recordId);
   const record = applySyncItems(confirmedRecord, queuedItems, context.identity);
-  const content = describeChange(change, record, context.role);
+  const content = describeChange(change, record, context);
   if (!content) {
     return queuedItems;
   }

@@ -59,7 +59,7 @@ async function sendBatch(apiClient, batch, signal) {
 export async function pushQueue({ runTransaction, apiClient, signal }) {
   let hasProgressed = true;
   while (hasProgressed) {
-    const { batch, removedItems } = await runTransaction(prepareBatch);
+    const { batch, savedItems, removedItems } = await runTransaction(prepareBatch);
     if (batch.length > 0) {
       const results = await sendBatch(apiClient, batch, signal);
       const { isServerBehind } = await runTransaction((context) => applyResults(results, context));
@@ -68,6 +68,6 @@ export async function pushQueue({ runTransaction, apiClient, signal }) {
         throw new ApiError('server_error', 'a conflict returned a version below the confirmed version');
       }
     }
-    hasProgressed = batch.length > 0 || removedItems.length > 0;
+    hasProgressed = batch.length + savedItems.length + removedItems.length > 0;
   }
 }

@@ -1,4 +1,7 @@
+import { getOrderWorkEntries } from '@domain/orderRules';
+
 import { listParentCreates } from './dependencies';
+import { splitOffOpenTimers } from './openTimers';
 import { rebaseItem } from './rebase';
 import { listReferencedIds } from './references';
 import { isUpload } from './syncItems';
@@ -14,7 +17,7 @@ const MAX_BATCH_LENGTH = 1_000_000;
  * back only its own record. A deferred item waits for this batch, and also holds back the items of related records:
  * an order must not be invoiced before its entry's acceptance, or a field deleted before its last reference.
  */
-function createScheduler({ syncItems, getConfirmedRecord }) {
+function createScheduler({ syncItems, records, getConfirmedRecord }) {
   const blockedIds = new Set();
   const scheduledIds = new Set();
   const deferredIds = new Set();
@@ -30,7 +33,9 @@ function createScheduler({ syncItems, getConfirmedRecord }) {
     }
     const parentIds = [payload, getConfirmedRecord(table, recordId) ?? {}].flatMap(listReferencedIds);
     const isRelatedDeferred = deferredParentIds.has(recordId) || parentIds.some((id) => deferredIds.has(id));
-    if (scheduledIds.has(recordId) || parentCreates.length > 0 || isRelatedDeferred) {
+    const isAwaitingEntries =
+      syncItem.kind === 'invoice' && getOrderWorkEntries(records, recordId).some(({ id }) => scheduledIds.has(id));
+    if (scheduledIds.has(recordId) || parentCreates.length > 0 || isRelatedDeferred || isAwaitingEntries) {
       scheduledIds.add(recordId);
       deferredIds.add(recordId);
       parentIds.forEach((id) => deferredParentIds.add(id));
@@ -46,13 +51,19 @@ function createScheduler({ syncItems, getConfirmedRecord }) {
   };
 }
 
+function prepareUnsentItem(syncItem, context) {
+  const confirmedRecord = context.getConfirmedRecord(syncItem.table, syncItem.recordId);
+  const { remainingItem, draftItem } = splitOffOpenTimers(syncItem, confirmedRecord, context);
+  return { preparedItem: rebaseItem(remainingItem, confirmedRecord, context), draftItem };
+}
+
 /**
  * Returns the next `batch` to push, with the queue update that must be stored before it is sent.
  *
  * @param {import('./replica').TransactionContext} context
  */
 export function prepareBatch(context) {
-  const { syncItems, records, getConfirmedRecord, getNow } = context;
+  const { syncItems, getNow } = context;
   const scheduler = createScheduler(context);
   const sentAt = getNow().toISOString();
   const update = { batch: [], savedItems: [], removedItems: [] };
@@ -63,8 +74,10 @@ export function prepareBatch(context) {
       continue;
     }
     const isSent = syncItem.sentAt !== null;
-    const confirmedRecord = getConfirmedRecord(syncItem.table, syncItem.recordId);
-    const preparedItem = isSent ? syncItem : rebaseItem(syncItem, confirmedRecord, records);
+    const { preparedItem, draftItem } = isSent ? { preparedItem: syncItem } : prepareUnsentItem(syncItem, context);
+    if (draftItem) {
+      update.savedItems.push(draftItem);
+    }
     if (preparedItem === null) {
       update.removedItems.push(syncItem);
     } else if (preparedItem.status === 'pending') {

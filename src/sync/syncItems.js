@@ -2,7 +2,8 @@ import { applyPatch } from './patches';
 import { buildCreatedRecord } from './recordAttributes';
 
 /**
- * @typedef {'create' | 'update' | 'delete' | 'accept' | 'reopen' | 'orderStep' | 'upload' | 'recreate' | 'reupload'} Kind
+ * @typedef {'create' | 'update' | 'delete' | 'accept' | 'reopen' | 'orderStep' | 'invoice' | 'upload' | 'recreate'
+ *   | 'reupload'} Kind
  * An orderStep only moves an order forward. A recreate or reupload sends again what a restored server lost.
  *
  * @typedef {object} SyncItem
@@ -15,6 +16,7 @@ import { buildCreatedRecord } from './recordAttributes';
  * @property {object} payload
  * @property {object} baseValues What the user saw before the change; the whole record for a delete or an accept.
  * @property {object} contextValues The other short values that the user saw. Only the conflict view reads them.
+ * @property {string} [seenAmount] For an invoice, the accepted revenue of the order that the owner saw.
  * @property {number} baseVersion Set just before the first send.
  * @property {string} changedAt
  * @property {string | null} sentAt Once it is set, the server may have applied the item, so its content is final.
@@ -71,7 +73,9 @@ function applySyncItem(record, syncItem, identity) {
     // The record exists already if the reply to the create was lost and a pull delivered it.
     return record ?? buildCreatedRecord(syncItem, identity);
   }
-  if (!record || isLockedByAcceptance(syncItem, record)) {
+  // Nobody has reviewed the values that such a decision would now apply to.
+  const isBlockedDecision = ['accept', 'invoice'].includes(syncItem.kind) && syncItem.status !== 'pending';
+  if (!record || isBlockedDecision || isLockedByAcceptance(syncItem, record)) {
     return record;
   }
   const deletedAt = syncItem.op === 'delete' ? syncItem.changedAt : null;

@@ -1,4 +1,5 @@
 import { test } from '@playwright/test';
+import memoize from 'memoize-one';
 import path from 'node:path';
 
 import { REPOSITORY_ROOT } from '../support/browser/sharedConfig';
@@ -38,13 +39,14 @@ async function saveStableScreenshot(page, filePath) {
   return previousImage;
 }
 
+const getOverviewPage = memoize((browser) => browser.newPage());
+
 async function saveOverview(browser, images, filePath) {
-  const page = await browser.newPage();
+  const page = await getOverviewPage(browser);
   const imageTags = images.map((image) => `<img src="data:image/png;base64,${image.toString('base64')}">`);
   const style = 'display: inline-flex; align-items: start; gap: 16px; padding: 16px; background: gray';
   await page.setContent(`<main style="${style}">${imageTags.join('')}</main>`);
   await page.locator('main').screenshot({ path: filePath });
-  await page.close();
 }
 
 /**
