@@ -11,7 +11,8 @@ import { getFieldsByCustomerId } from '@domain/recordIndexes';
 import { createFieldSchema, getFieldValues } from '@domain/schemas/fieldSchema';
 import { showToast } from '@hooks/useAction';
 import { useForm } from '@hooks/useForm';
-import { useRecord, useTable } from '@hooks/useRecords';
+import { useMapFields } from '@hooks/useMapFields';
+import { useRecord } from '@hooks/useRecords';
 import { useRepository } from '@hooks/useRepository';
 import { createFieldRepository } from '@repositories/fieldRepository';
 
@@ -41,7 +42,7 @@ export function FieldForm({ field, customerId = null, isDeleting, onDelete }) {
   const { t } = useTranslation('map');
   const navigation = useNavigation();
   const repository = useRepository(createFieldRepository);
-  const fields = useTable('fields');
+  const fields = useMapFields();
   const [editorMode, setEditorMode] = useState(null);
   const otherFields = useMemo(
     () => (field ? new Map([...fields].filter(([id]) => id !== field.id)) : fields),

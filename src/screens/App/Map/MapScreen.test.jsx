@@ -156,6 +156,14 @@ describe('nearby list', () => {
     expect(listNearbyTexts(FIELD_NAME_PATTERN)).toEqual(['Long Meadow', 'Mill Field']);
   });
 
+  test('omits a field whose customer is missing', async () => {
+    await renderMapWorkspace({ records: { customers: [customer] } });
+
+    await press(screen.getByText('Nearby fields'));
+
+    expect(listNearbyTexts(FIELD_NAME_PATTERN)).toEqual(['Long Meadow']);
+  });
+
   test('grows with the radius', async () => {
     await renderMapWorkspace();
     await press(screen.getByText('2 fields within 2 km'));

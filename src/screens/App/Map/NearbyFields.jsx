@@ -9,9 +9,9 @@ import { IconButton } from '@components/atoms/IconButton';
 import { Row } from '@components/atoms/Row';
 import { useStyles } from '@context/ThemeContext';
 import { findNearestFields } from '@domain/fieldIndex';
+import { useMapFields } from '@hooks/useMapFields';
 import { useIsOwner } from '@hooks/useMembership';
 import { useOpenScreen } from '@hooks/useOpenScreen';
-import { useTable } from '@hooks/useRecords';
 
 import { createStyles } from './MapScreen.styles';
 import { NearbyFieldRow } from './NearbyFieldRow';
@@ -26,7 +26,7 @@ export function NearbyFields({ List, mapState, positionState, headerButton }) {
   const styles = useStyles(createStyles);
   const isOwner = useIsOwner();
   const openScreen = useOpenScreen();
-  const fields = useTable('fields');
+  const fields = useMapFields();
   const [maxCount, setMaxCount] = useState(PAGE_SIZE);
   const { position } = positionState;
   const { workspacePosition, radiusMeters } = mapState;

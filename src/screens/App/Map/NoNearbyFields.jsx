@@ -8,7 +8,7 @@ import { Column } from '@components/atoms/Column';
 import { useFormatters } from '@context/FormattersContext';
 import { useStyles } from '@context/ThemeContext';
 import { findNearestFields } from '@domain/fieldIndex';
-import { useTable } from '@hooks/useRecords';
+import { useMapFields } from '@hooks/useMapFields';
 
 import { createStyles } from './MapScreen.styles';
 
@@ -16,7 +16,7 @@ export function NoNearbyFields({ position, onShowField }) {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
   const { formatDistance } = useFormatters();
-  const fields = useTable('fields');
+  const fields = useMapFields();
   const [nearest] = useMemo(() => findNearestFields(fields, position, { maxCount: 1 }), [fields, position]);
 
   return (

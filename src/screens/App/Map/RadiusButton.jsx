@@ -9,7 +9,7 @@ import { Icon } from '@components/atoms/Icon';
 import { Touchable } from '@components/atoms/Touchable';
 import { useStyles } from '@context/ThemeContext';
 import { findFieldsWithinRadius } from '@domain/fieldIndex';
-import { useTable } from '@hooks/useRecords';
+import { useMapFields } from '@hooks/useMapFields';
 import { useLengthFormatter } from '@i18n/useLengthFormatter';
 import { BAR_MAX_FONT_SCALE } from '@themes/typography';
 
@@ -20,7 +20,7 @@ export function RadiusButton({ position, radiusMeters, isExpanded, onPress }) {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
   const formatLength = useLengthFormatter();
-  const fields = useTable('fields');
+  const fields = useMapFields();
   const count = useMemo(
     () => position && findFieldsWithinRadius(fields, position, radiusMeters).length,
     [fields, position, radiusMeters],

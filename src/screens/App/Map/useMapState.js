@@ -5,7 +5,8 @@ import { useHardwareBack } from '@components/organisms/useHardwareBack';
 import { findContainingField } from '@domain/fieldIndex';
 import { getFieldFocusBounds, getWorkspacePosition } from '@domain/mapFocus';
 import { DEFAULT_RADIUS_KM, METERS_PER_KILOMETER } from '@domain/radius';
-import { useCompany, useTable } from '@hooks/useRecords';
+import { useMapFields } from '@hooks/useMapFields';
+import { useCompany } from '@hooks/useRecords';
 
 import { useMapFocus } from './useMapFocus';
 
@@ -13,7 +14,7 @@ const INITIAL_VIEW = { selectedFieldId: null, isListOpen: false, isRadiusOpen: f
 
 /** The state of the Map screen and its transitions. routeParams may name a field to show. */
 export function useMapState(position, routeParams) {
-  const fields = useTable('fields');
+  const fields = useMapFields();
   const company = useCompany();
   const isFocused = useIsFocused();
   const [view, setView] = useState(INITIAL_VIEW);

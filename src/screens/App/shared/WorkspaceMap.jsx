@@ -5,7 +5,8 @@ import { TileFreeMap } from '@components/organisms/TileFreeMap/TileFreeMap';
 import { usePlatform } from '@context/PlatformContext';
 import { useWorkspace } from '@context/WorkspaceContext';
 import { getHomePosition } from '@domain/geometry';
-import { useCompany, useTable } from '@hooks/useRecords';
+import { useMapFields } from '@hooks/useMapFields';
+import { useCompany } from '@hooks/useRecords';
 import { useSettings } from '@hooks/useSettings';
 
 /** The platform's map with the workspace's fields and home point. Sample mode is tile-free, to make no network call. */
@@ -13,7 +14,7 @@ export function WorkspaceMap(mapProps) {
   const platform = usePlatform();
   const MapView = useWorkspace().isSampleMode ? TileFreeMap : platform.MapView;
   const { mapType } = useSettings();
-  const fields = useTable('fields');
+  const fields = useMapFields();
   const company = useCompany();
   const homePosition = useMemo(() => getHomePosition(company), [company]);
 

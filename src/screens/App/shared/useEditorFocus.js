@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import { getCloseBounds, getOverviewBounds, getWorkspacePosition } from '@domain/mapFocus';
-import { useCompany, useTable } from '@hooks/useRecords';
+import { useMapFields } from '@hooks/useMapFields';
+import { useCompany } from '@hooks/useRecords';
 
 /**
  * Holds the focusBounds of a map on which something is edited. Without initialBounds, the map starts on the workspace
@@ -9,7 +10,7 @@ import { useCompany, useTable } from '@hooks/useRecords';
  */
 export function useEditorFocus(initialBounds, position) {
   const company = useCompany();
-  const fields = useTable('fields');
+  const fields = useMapFields();
   const [focus, setFocus] = useState(() => ({
     bounds: initialBounds ?? getOverviewBounds(getWorkspacePosition(company, fields)),
     isAwaitingPosition: !initialBounds,
