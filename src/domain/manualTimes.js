@@ -6,6 +6,7 @@ import { startOfMinute } from 'date-fns/startOfMinute';
 import { parseCalendarDate } from './calendarDates';
 import { listDefaultResources } from './prefilledLines';
 import { findResource, isOpen } from './timeLines';
+import { getFirstStartAt } from './workEntryRules';
 
 // `times` is the `{ startAt, endAt, pauseMinutes }` of a time line. Days are added on the local calendar, so a clock
 // time stays the same across a clock change.
@@ -57,6 +58,12 @@ export function setDay(times, attribute, day) {
     endAt: addLocalDays(times.endAt, dayCount),
     [attribute]: addLocalDays(times[attribute], dayCount),
   };
+}
+
+/** Moves the closed timeLines by whole days, so that the first starts on calendarDate. */
+export function moveTimeLines(timeLines, calendarDate) {
+  const dayCount = differenceInCalendarDays(parseCalendarDate(calendarDate), getFirstStartAt(timeLines));
+  return timeLines.map((line) => (isOpen(line) ? line : setDay(line, 'startAt', addDays(line.startAt, dayCount))));
 }
 
 export function moveEndToNextDay(times) {

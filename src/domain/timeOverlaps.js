@@ -2,6 +2,7 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import { groupBy } from './collections';
 import { calculateCoveredMilliseconds, getSpan, isOpen } from './timeLines';
+import { getFirstStartAt } from './workEntryRules';
 
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
 
@@ -35,8 +36,10 @@ function isFirstOverlapDate(date, first, second) {
   return laterStartAt < first.endAt && laterStartAt < second.endAt && laterStartAt.startsWith(date);
 }
 
+/** The longer pause is taken to lie in the shared span, as it is for worked hours. */
 function calculateSharedMinutes(first, second) {
-  return Math.floor(calculateCoveredMilliseconds(getSpan(first), [getSpan(second)]) / millisecondsInMinute);
+  const sharedMilliseconds = calculateCoveredMilliseconds(getSpan(first), [getSpan(second)]);
+  return Math.floor(sharedMilliseconds / millisecondsInMinute) - Math.max(first.pauseMinutes, second.pauseMinutes);
 }
 
 function findLineOverlaps(otherWorkEntry, otherTimeLine, linesByDate) {
@@ -61,11 +64,12 @@ export function findOverlaps(checkedWorkEntries, allWorkEntries) {
   if (lineIndex.size === 0) {
     return [];
   }
+  const firstStartAt = getFirstStartAt(checkedWorkEntries.flatMap((workEntry) => workEntry.timeLines));
   const overlaps = [];
   for (const otherWorkEntry of allWorkEntries) {
     for (const otherTimeLine of otherWorkEntry.timeLines) {
       const linesByDate = lineIndex.get(otherTimeLine.resourceId);
-      if (linesByDate && !isOpen(otherTimeLine)) {
+      if (linesByDate && !isOpen(otherTimeLine) && otherTimeLine.endAt > firstStartAt) {
         overlaps.push(...findLineOverlaps(otherWorkEntry, otherTimeLine, linesByDate));
       }
     }

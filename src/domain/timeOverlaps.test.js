@@ -40,6 +40,7 @@ test.each([
   ['a line of another resource', buildEntryBetween('11:00', '13:00', { resourceId: 'colleague' })],
   ['a line that starts at the end', buildEntryBetween('12:00', '13:00')],
   ['an overlap under a minute', buildEntryBetween('11:59:30', '13:00')],
+  ['a line whose pause holds the other', buildEntryBetween('07:00', '13:00', { pauseMinutes: 240 })],
   ['an open timer', buildEntryBetween('11:00', '13:00', { endAt: null })],
 ])('ignores %s', (_, otherWorkEntry) => {
   expect(findOverlaps([morningEntry], [morningEntry, otherWorkEntry])).toEqual([]);

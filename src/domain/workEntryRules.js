@@ -45,7 +45,8 @@ export function getFirstStartAt(timeLines) {
   return timeLines.map((timeLine) => timeLine.startAt).sort(compareStrings)[0];
 }
 
-function getStartDate(timeLines, fallbackDate) {
+/** Returns the local date of the earliest start of timeLines, or fallbackDate without a line. */
+export function getStartDate(timeLines, fallbackDate) {
   return timeLines.length === 0 ? fallbackDate : toCalendarDate(getFirstStartAt(timeLines));
 }
 

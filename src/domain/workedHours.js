@@ -1,13 +1,35 @@
-import { daysInWeek } from 'date-fns/constants';
+import { daysInWeek, millisecondsInMinute } from 'date-fns/constants';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import { addCalendarDays, parseCalendarDate, toCalendarDate } from './calendarDates';
 import { compareStrings, groupBy } from './collections';
-import { isOpen, sumDistinctMinutes, sumMinutes } from './timeLines';
+import { calculateCoveredMilliseconds, calculateMinutes, getSpan, isOpen, sumMinutes } from './timeLines';
 
 /** Returns the calendar date of the Monday of the week that contains calendarDate. */
 export function getWeekStartDate(calendarDate) {
   return toCalendarDate(startOfISOWeek(parseCalendarDate(calendarDate)));
+}
+
+/**
+ * Returns the net minutes of one resource's closed lines, counting shared time once. A line does not record when it
+ * paused, so an overlap that fits into a pause is taken to be other work during that pause.
+ */
+function sumWorkedMinutes(timeLines) {
+  const earlierSpans = [];
+  let workedMinutes = 0;
+  for (const timeLine of [...timeLines].sort((first, second) => compareStrings(first.startAt, second.startAt))) {
+    const span = { ...getSpan(timeLine), unusedPauseMinutes: timeLine.pauseMinutes };
+    const overlappingSpans = earlierSpans.filter(({ end }) => end > span.start);
+    const overlapMinutes = Math.floor(calculateCoveredMilliseconds(span, overlappingSpans) / millisecondsInMinute);
+    const [pausedSpan] = [...overlappingSpans, span].sort(
+      (first, second) => second.unusedPauseMinutes - first.unusedPauseMinutes,
+    );
+    const creditedMinutes = Math.min(overlapMinutes, pausedSpan.unusedPauseMinutes);
+    pausedSpan.unusedPauseMinutes -= creditedMinutes;
+    workedMinutes += Math.max(0, calculateMinutes(timeLine) - overlapMinutes + creditedMinutes);
+    earlierSpans.push(span);
+  }
+  return workedMinutes;
 }
 
 /** Lists the closed lines of a resource whose UTC start date is at most a day outside the week, by start. */
@@ -38,7 +60,7 @@ export function calculateWeekHours(workEntries, resourceId, weekStartDate) {
     const date = addCalendarDays(weekStartDate, dayIndex);
     const lines = linesByDate.get(date) ?? [];
     const timeLines = lines.map(({ timeLine }) => timeLine);
-    const minutes = sumDistinctMinutes(timeLines);
+    const minutes = sumWorkedMinutes(timeLines);
     return { date, lines, minutes, overlapMinutes: sumMinutes(timeLines) - minutes };
   });
   return { days, minutes: days.reduce((sum, day) => sum + day.minutes, 0) };
@@ -53,6 +75,6 @@ export function listDailyMinutes(workEntries, kind) {
   return [...groups.values()].map((group) => ({
     resourceId: group[0].resourceId,
     date: toCalendarDate(group[0].startAt),
-    minutes: sumDistinctMinutes(group),
+    minutes: sumWorkedMinutes(group),
   }));
 }

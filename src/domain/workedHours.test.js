@@ -1,4 +1,5 @@
 import { buildTimeLine, buildWorkEntry } from '@tests/support/factories';
+import { buildTimeLineBetween } from '@tests/support/timeLineFactories';
 
 import { calculateWeekHours, getWeekStartDate, listDailyMinutes } from './workedHours';
 
@@ -66,4 +67,18 @@ test('listDailyMinutes sums the lines of each resource and day', () => {
     { resourceId: 'driver', date: '2026-07-14', minutes: 20 },
     { resourceId: 'colleague', date: '2026-07-14', minutes: 10 },
   ]);
+});
+
+test.each([
+  ['work during the pause of another job in full', ['08:00 17:00 120', '12:00 14:00 0'], 540],
+  ['a pause for one job only', ['08:00 17:00 60', '10:00 11:00 0', '13:00 14:00 0'], 540],
+  ['a line with a pause that was recorded twice once', ['08:00 12:00 30', '08:00 12:00 30'], 210],
+])('listDailyMinutes counts %s', (_, lineTexts, expected) => {
+  const timeLines = lineTexts
+    .map((lineText) => lineText.split(' '))
+    .map(([startTime, endTime, pause]) =>
+      buildTimeLineBetween(startTime, endTime, { resourceId: 'driver', pauseMinutes: Number(pause) }),
+    );
+
+  expect(listDailyMinutes([buildWorkEntry({ timeLines })], 'staff')).toMatchObject([{ minutes: expected }]);
 });

@@ -1,6 +1,7 @@
 import { usePlatform } from '@context/PlatformContext';
 import { useWorkspace } from '@context/WorkspaceContext';
 import { toCalendarDate } from '@domain/calendarDates';
+import { hasOpenTimer } from '@domain/timers';
 import { findContinuedDraft, listDrafts } from '@domain/workEntryRules';
 import { createTimerRepository } from '@repositories/timerRepository';
 
@@ -12,6 +13,7 @@ import { useSwitchWorkQuestion } from './useSwitchWorkQuestion';
 
 /**
  * Returns startWork({ orderId, fieldId? }), which starts the user and the task's machines and opens their entry.
+ * If there is nobody to start, the entry asks whom (`needsResource`).
  * A screen that the entry replaces passes `navigation.replace` as navigate.
  */
 export function useStartWork(navigate) {
@@ -32,7 +34,8 @@ export function useStartWork(navigate) {
       if (stoppedWorkEntryIds) {
         const workEntryId = await timerRepository.startWork(target, stoppedWorkEntryIds);
         haptics.playImpact();
-        (navigate ?? openScreen)('WorkEntry', { workEntryId });
+        const needsResource = !hasOpenTimer(replica.getRecords().workEntries.get(workEntryId));
+        (navigate ?? openScreen)('WorkEntry', { workEntryId, needsResource });
       }
     });
 }

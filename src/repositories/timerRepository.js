@@ -59,7 +59,7 @@ export function createTimerRepository({ replica, createId, getNow, getMembership
       return workEntryId;
     },
 
-    /** Starts each `{ kind, resourceId }` of resources, which returns a submitted entry to draft. */
+    /** Starts or resumes each `{ kind, resourceId }` of resources, which returns a submitted entry to draft. */
     startTimers(workEntryId, resources, stoppedWorkEntryIds = []) {
       const now = getNow();
       return replica.write((records) => {
@@ -72,7 +72,6 @@ export function createTimerRepository({ replica, createId, getNow, getMembership
     },
 
     pauseTimers: (workEntryId, timeLineIds) => changeTimers(pauseTimer, workEntryId, timeLineIds),
-    resumeTimers: (workEntryId, timeLineIds) => changeTimers(resumeTimer, workEntryId, timeLineIds),
     stopTimers: (workEntryId, timeLineIds) => changeTimers(stopTimer, workEntryId, timeLineIds),
   };
 }

@@ -101,13 +101,13 @@ describe('startTimers', () => {
   });
 });
 
-test('pauseTimers and resumeTimers add the pause to every line', async () => {
+test('startTimers after pauseTimers adds the pause to every line', async () => {
   const { repository, getEntry, setClockTime } = await setUpRepository();
   const id = await repository.startWork(TARGET);
 
   await repository.pauseTimers(id);
   setClockTime('08:12');
-  await repository.resumeTimers(id);
+  await repository.startTimers(id, getEntry(id).timeLines);
 
   expect(getEntry(id).timeLines.map((timeLine) => timeLine.pauseMinutes)).toEqual([12, 12]);
 });

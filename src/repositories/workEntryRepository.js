@@ -1,10 +1,10 @@
 import { AppError } from '@domain/AppError';
+import { moveTimeLines } from '@domain/manualTimes';
 import { buildEmptyQuantityLine } from '@domain/prefilledLines';
 import { getCompatibleUnits, hasQuantity } from '@domain/quantities';
 import { hasOpenTimer } from '@domain/timers';
 import { replaceFields, replaceTimeLines, upsertLine } from '@domain/workEntryRules';
 
-import { getExistingRecord } from './existingRecord';
 import { buildForwardSteps } from './orderChanges';
 import { buildDraftAttributes, buildWorkEntryChange, getEditableWorkEntry } from './workEntryChanges';
 
@@ -52,6 +52,10 @@ export function createWorkEntryRepository({ replica, createId, getNow, getMember
     /** @param {{ areaHa?: string, date?: string, notes?: string | null }} attributes */
     updateWorkEntry: (workEntryId, attributes) => writeAttributes(workEntryId, () => attributes),
 
+    /** Sets the date, and moves the time lines to it. */
+    moveToDate: (workEntryId, date) =>
+      writeAttributes(workEntryId, ({ timeLines }) => ({ date, timeLines: moveTimeLines(timeLines, date) })),
+
     setFields: (workEntryId, fieldIds) =>
       writeAttributes(workEntryId, (workEntry, { fields }) => replaceFields(workEntry, fieldIds, fields)),
 
@@ -85,9 +89,11 @@ export function createWorkEntryRepository({ replica, createId, getNow, getMember
           throw new AppError('record:errors.openTimer', `work entry id=${workEntryId} has a time line with endAt=null`);
         }
         const quantityLines = workEntry.quantityLines.filter(hasQuantity);
+        // The office may have deleted the order meanwhile; the server restores it when the entry arrives.
+        const order = records.orders.get(workEntry.orderId);
         return [
           buildWorkEntryChange(workEntry, { status: 'submitted', quantityLines }),
-          ...buildForwardSteps(getExistingRecord(records, 'orders', workEntry.orderId), 'in_progress'),
+          ...(order ? buildForwardSteps(order, 'in_progress') : []),
         ];
       }),
 

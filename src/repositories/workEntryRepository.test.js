@@ -169,6 +169,14 @@ describe('submitWorkEntry', () => {
     expect([getEntry().status, getOrder().status]).toEqual(['submitted', expected]);
   });
 
+  test('submits an entry whose order was deleted', async () => {
+    const { repository, id, getEntry } = await setUpRepository({ orderId: 'deleted' });
+
+    await repository.submitWorkEntry(id);
+
+    expect(getEntry().status).toBe('submitted');
+  });
+
   test('rejects an entry with an open timer', async () => {
     const { repository, id } = await setUpRepository({ timeLines: [buildTimeLine({ endAt: null })] });
 

@@ -11,8 +11,10 @@ const WORKED_MS = (2 * 3600 + 5 * 60 + 14) * 1000;
 const PUSH_URL = '**/sync/push';
 const WHOLE_ENTRY = { height: 1950 };
 
-async function openRecordTab(openDevice, session) {
+async function openRecordTab(openDevice, t, session) {
   const device = await openDevice({ session: 'signedOut', apiUrl: session.apiUrl });
+  // Setting the clock replaces the page's timer functions, which must not happen while the app starts.
+  await expect(device.page.getByText(t('auth:welcome.trySample'))).toBeVisible();
   await device.page.clock.setSystemTime(WORKSPACE_NOW);
   await (session === 'sample' ? device.enterSample() : device.signIn(session));
   await device.openTab('record');
@@ -35,7 +37,7 @@ async function correctReturnedArea(device, t, text) {
 }
 
 test('a job with timers', async ({ openDevice, t }) => {
-  const device = await openRecordTab(openDevice, 'sample');
+  const device = await openRecordTab(openDevice, t, 'sample');
   await captureScreen(device, 'RecordHome', 'default');
 
   await startPlannedOrder(device, t);
@@ -64,7 +66,7 @@ test('a job with timers', async ({ openDevice, t }) => {
 });
 
 test('a job entered by hand', async ({ openDevice, t }) => {
-  const device = await openRecordTab(openDevice, 'sample');
+  const device = await openRecordTab(openDevice, t, 'sample');
   const { page } = device;
   await pressButton(device, t('record:home.newRecord'));
   await getInput(device, t('actions.search')).fill('no such name');
@@ -91,7 +93,7 @@ test('a job entered by hand', async ({ openDevice, t }) => {
 });
 
 test('my entries and my hours', async ({ openDevice, t }) => {
-  const device = await openRecordTab(openDevice, 'sample');
+  const device = await openRecordTab(openDevice, t, 'sample');
   await pressButton(device, t('actions.seeAll'));
   await captureScreen(device, 'MyEntries', 'default');
 
@@ -102,7 +104,7 @@ test('my entries and my hours', async ({ openDevice, t }) => {
 
 test('entries that the office has seen', async ({ openDevice, seedCompany, t }) => {
   const { worker } = await seedCompany(replaceIds(buildExtremeRecordWorkspace()));
-  const device = await openRecordTab(openDevice, worker);
+  const device = await openRecordTab(openDevice, t, worker);
   await pressButton(device, LONG_TASK_NAME);
   await pressButton(device, t('record:price.showBreakdown'));
   await captureScreen(device, 'WorkEntry', 'returnedExtreme', { height: 2650 });
@@ -123,7 +125,7 @@ test('entries that the office has seen', async ({ openDevice, seedCompany, t }) 
 
 test('offline, at level basic', async ({ openDevice, seedCompany, t }) => {
   const { worker } = await seedCompany(replaceIds(buildExtremeRecordWorkspace('basic')));
-  const device = await openRecordTab(openDevice, worker);
+  const device = await openRecordTab(openDevice, t, worker);
   await device.setAirplaneMode(true);
   await startPlannedOrder(device, t);
   await getInput(device, t('record:area.worked')).fill('1,2,5');
@@ -140,10 +142,10 @@ test('offline, at level basic', async ({ openDevice, seedCompany, t }) => {
 
 test('an entry in conflict', async ({ openDevice, seedCompany, t }) => {
   const { worker } = await seedCompany(replaceIds(buildExtremeRecordWorkspace()));
-  const device = await openRecordTab(openDevice, worker);
+  const device = await openRecordTab(openDevice, t, worker);
   await device.setAirplaneMode(true);
   await correctReturnedArea(device, t, '4');
-  const otherDevice = await openRecordTab(openDevice, worker);
+  const otherDevice = await openRecordTab(openDevice, t, worker);
   await Promise.all([otherDevice.page.waitForResponse(PUSH_URL), correctReturnedArea(otherDevice, t, '3.9')]);
 
   await device.setAirplaneMode(false);
@@ -153,7 +155,7 @@ test('an entry in conflict', async ({ openDevice, seedCompany, t }) => {
 
 test('an entry that the server refused', async ({ openDevice, seedCompany, t }) => {
   const { worker } = await seedCompany(replaceIds(buildExtremeRecordWorkspace()));
-  const device = await openRecordTab(openDevice, worker);
+  const device = await openRecordTab(openDevice, t, worker);
   const refusal = { status: 403, json: { code: 'forbidden', message: 'refused by the test' } };
   await device.page.route(PUSH_URL, (route) => route.fulfill(refusal));
 
@@ -162,15 +164,15 @@ test('an entry that the server refused', async ({ openDevice, seedCompany, t }) 
   await captureScreen(device, 'WorkEntry', 'failed');
 });
 
-test('a first day', async ({ openDevice, seedCompany }) => {
+test('a first day', async ({ openDevice, seedCompany, t }) => {
   const { worker } = await seedCompany(replaceIds(buildRecordingWorkspace()));
-  const device = await openRecordTab(openDevice, worker);
+  const device = await openRecordTab(openDevice, t, worker);
   await captureScreen(device, 'RecordHome', 'empty');
 });
 
 test('an owner without a staff record', async ({ openDevice, seedCompany, t }) => {
   const { owner } = await seedCompany(replaceIds(buildExtremeRecordWorkspace()));
-  const device = await openRecordTab(openDevice, owner);
+  const device = await openRecordTab(openDevice, t, owner);
   await pressButton(device, t('actions.seeAll'));
   await pressButton(device, t('record:myEntries.filters.draft'));
   await captureScreen(device, 'MyEntries', 'empty');

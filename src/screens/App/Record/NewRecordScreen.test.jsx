@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildCustomer, buildOrder } from '@tests/support/factories';
 import { renderRecordTab } from '@tests/support/recordingSteps';
-import { baling, customer, millField, order } from '@tests/support/recordingWorkspace';
+import { baling, customer, millField, order, owner } from '@tests/support/recordingWorkspace';
 import { navigateTo } from '@tests/support/renderApp';
 import { pressLabel, pressText, typeText } from '@tests/support/userEvents';
 
@@ -39,4 +39,15 @@ test('prefills only the field that it was opened for', async () => {
   await pressText('Enter by hand');
 
   expect(await screen.findByLabelText('Area worked')).toHaveDisplayValue('4');
+});
+
+test('asks whom to start when the user has no staff record and the task no machine', async () => {
+  await renderRecordTab({ taskTemplates: [{ ...baling, defaultMachineIds: [] }] }, owner);
+  await pressText('New record');
+  await pressText('Start');
+  await screen.findByText(/your login has no staff record/);
+
+  await pressText('Round baler');
+
+  expect(await screen.findByLabelText('Stop Round baler')).toBeOnTheScreen();
 });

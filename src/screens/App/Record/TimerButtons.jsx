@@ -10,11 +10,14 @@ import { isRunning } from '@domain/timers';
 import { useIsSectionVisible } from './useIsSectionVisible';
 import { useTimerControls } from './useTimerControls';
 
-/** Pause or Resume, and Stop, for openLines. A paused timer can be resumed at every level of detail. */
-export function TimerButtons({ workEntryId, openLines, name }) {
+/**
+ * Pause or Resume, and Stop, for openLines. A paused timer can be resumed at every level of detail. runOnce is the
+ * double tap guard that these buttons share with the Start button that replaces them.
+ */
+export function TimerButtons({ workEntryId, openLines, name, runOnce }) {
   const { t } = useTranslation('record');
   const hasPauses = useIsSectionVisible('pauses');
-  const { pauseTimers, resumeTimers, stopTimers } = useTimerControls(workEntryId);
+  const { pauseTimers, startTimers, stopTimers } = useTimerControls(workEntryId);
   const isAnyRunning = openLines.some(isRunning);
 
   return (
@@ -25,7 +28,7 @@ export function TimerButtons({ workEntryId, openLines, name }) {
           label={t('time.pauseTimer', { name })}
           variant="neutral"
           size="large"
-          onPress={() => pauseTimers(openLines)}
+          onPress={() => runOnce(() => pauseTimers(openLines))}
         />
       )}
       {!isAnyRunning && (
@@ -34,7 +37,7 @@ export function TimerButtons({ workEntryId, openLines, name }) {
           label={t('time.resume', { name })}
           variant="tonal"
           size="large"
-          onPress={() => resumeTimers(openLines)}
+          onPress={() => runOnce(() => startTimers(openLines))}
         />
       )}
       <IconButton
@@ -42,7 +45,7 @@ export function TimerButtons({ workEntryId, openLines, name }) {
         label={t('time.stop', { name })}
         variant="primary"
         size="large"
-        onPress={() => stopTimers(openLines)}
+        onPress={() => runOnce(() => stopTimers(openLines))}
       />
     </Row>
   );

@@ -9,7 +9,7 @@ function getIds(timeLines) {
   return timeLines.map(({ id }) => id);
 }
 
-/** Returns the handlers of an entry's timer buttons. Each resolves to whether its change was stored. */
+/** Returns the handlers of an entry's timer buttons. startTimers also resumes. Each resolves to its success. */
 export function useTimerControls(workEntryId) {
   const { haptics } = usePlatform();
   const repository = useRepository(createTimerRepository);
@@ -41,6 +41,5 @@ export function useTimerControls(workEntryId) {
     startTimers,
     stopTimers,
     pauseTimers: (openLines) => runWithHaptics(() => repository.pauseTimers(workEntryId, getIds(openLines))),
-    resumeTimers: (openLines) => runWithHaptics(() => repository.resumeTimers(workEntryId, getIds(openLines))),
   };
 }

@@ -6,10 +6,8 @@ import { DateInput } from '@components/molecules/DateInput';
 import { InputFrame } from '@components/molecules/InputFrame';
 import { Section } from '@components/molecules/Section';
 import { useFormatters } from '@context/FormattersContext';
-import { useAction } from '@hooks/useAction';
-import { useRepository } from '@hooks/useRepository';
-import { createWorkEntryRepository } from '@repositories/workEntryRepository';
 
+import { useChangeDate } from './useChangeDate';
 import { useIsSectionVisible } from '../useIsSectionVisible';
 
 /** The date and the notes of a work entry. */
@@ -17,8 +15,7 @@ export function DetailsSection({ workEntry, form, isEditable }) {
   const { t } = useTranslation('record');
   const { formatFullDate } = useFormatters();
   const hasNotes = useIsSectionVisible('notes');
-  const { updateWorkEntry } = useRepository(createWorkEntryRepository);
-  const runAction = useAction();
+  const changeDate = useChangeDate(workEntry);
 
   if (!isEditable) {
     return (
@@ -36,11 +33,7 @@ export function DetailsSection({ workEntry, form, isEditable }) {
   }
   return (
     <Section isPadded title={t('entry.details')}>
-      <DateInput
-        label={t('entry.date')}
-        value={workEntry.date}
-        onChange={(date) => runAction(() => updateWorkEntry(workEntry.id, { date }))}
-      />
+      <DateInput label={t('entry.date')} value={workEntry.date} onChange={changeDate} />
       {hasNotes && (
         <AppTextInput
           multiline

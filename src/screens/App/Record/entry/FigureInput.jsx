@@ -41,7 +41,8 @@ export function FigureInput({ label, text, unit, isInvalid, onChangeText, onBlur
         keyboardAppearance={isDark ? 'dark' : 'light'}
         placeholder="0"
         placeholderTextColor={colors.onSurfaceVariant}
-        selectTextOnFocus
+        // Android selects all again at each layout while this is set, and the width follows the text.
+        selectTextOnFocus={!isFocused}
         style={[styles.text, { width: textWidth }]}
         value={text}
         onChangeText={onChangeText}

@@ -6,7 +6,6 @@ import { typography } from '@themes/typography';
 export const createStyles = (colors) =>
   StyleSheet.create({
     box: {
-      flexGrow: 1,
       flexShrink: 1,
       justifyContent: 'center',
       gap: spacing.xs,

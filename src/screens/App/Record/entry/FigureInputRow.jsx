@@ -25,7 +25,7 @@ export function FigureInputRow({
 
   return (
     <Column gap="xs" style={styles.row}>
-      <Row isWrapping gap="xs">
+      <Row isWrapping gap="xs" justify="flex-end">
         <View style={styles.title}>{children}</View>
         <Row gap="xs" style={styles.controls}>
           {leadingButton}
@@ -41,9 +41,11 @@ export function FigureInputRow({
         </Row>
       </Row>
       {Boolean(message) && (
-        <AppText variant="caption" color="error" align="right" aria-live="polite">
-          {message}
-        </AppText>
+        <View aria-live="polite">
+          <AppText variant="caption" color="error" align="right">
+            {message}
+          </AppText>
+        </View>
       )}
     </Column>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@components/atoms/AppText';
 import { Divider } from '@components/atoms/Divider';
 import { findResource, isOpen } from '@domain/timeLines';
+import { useDoubleTapGuard } from '@hooks/useDoubleTapGuard';
 import { useOpenScreen } from '@hooks/useOpenScreen';
 import { useRecordsSelector } from '@hooks/useRecords';
 
@@ -21,9 +22,10 @@ export function ResourceRows({ workEntry, row, overlaps, isEditable, canStart })
   const name = useRecordsSelector((records) => findResource(records, row)?.name ?? '');
   const { startTimers } = useTimerControls(workEntry.id);
   const openScreen = useOpenScreen();
+  const runOnce = useDoubleTapGuard();
   const rowProps = { icon: RESOURCE_ICONS[kind], title: name };
   const startButton = canStart && !timeLines.some(isOpen) && (
-    <StartButton name={name} onPress={() => startTimers([row])} />
+    <StartButton name={name} onPress={() => runOnce(() => startTimers([row]))} />
   );
 
   function openEditor(timeLineId) {
@@ -32,7 +34,9 @@ export function ResourceRows({ workEntry, row, overlaps, isEditable, canStart })
 
   function renderActions(timeLine) {
     if (isOpen(timeLine)) {
-      return isEditable && <TimerButtons workEntryId={workEntry.id} openLines={[timeLine]} name={name} />;
+      return (
+        isEditable && <TimerButtons workEntryId={workEntry.id} openLines={[timeLine]} name={name} runOnce={runOnce} />
+      );
     }
     return timeLine === timeLines.at(-1) && startButton;
   }

@@ -1,7 +1,9 @@
+import { useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyRow } from '@components/molecules/EmptyRow';
+import { Notice } from '@components/molecules/Notice';
 import { Section } from '@components/molecules/Section';
 import { useFormatters } from '@context/FormattersContext';
 import { findByIds } from '@domain/collections';
@@ -16,6 +18,7 @@ import { ReadOnlyFigureRow } from './ReadOnlyFigureRow';
 import { ResourcePicker } from './ResourcePicker';
 import { ResourceRows } from './ResourceRows';
 import { useIsSectionVisible } from '../useIsSectionVisible';
+import { useTimerControls } from '../useTimerControls';
 import { useTimeSnapshot } from '../useTimeSnapshot';
 
 function useOverlaps(workEntryId) {
@@ -37,6 +40,8 @@ export function TimeSection({ workEntry, isEditable }) {
   const canStart = useMembership().userId === workEntry.createdBy && isEditable;
   const [addedResources, setAddedResources] = useState([]);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [needsResource, setNeedsResource] = useState(useRoute().params.needsResource);
+  const { startTimers } = useTimerControls(workEntry.id);
 
   const prefilledResources = isEditable ? [...listDefaultResources(records, workEntry), ...addedResources] : [];
   const rows = listTimeRows(workEntry, prefilledResources, detailLevel);
@@ -65,6 +70,15 @@ export function TimeSection({ workEntry, isEditable }) {
         )}
         {hasAllTimersRow && <AllTimersRow workEntryId={workEntry.id} resources={rows} openLines={openLines} />}
       </Section>
+      {needsResource && (
+        <ResourcePicker
+          title={t('time.pickToStart')}
+          footer={<Notice message={t('time.nothingStarted')} />}
+          workEntry={workEntry}
+          onAdd={(resource) => startTimers([resource])}
+          onClose={() => setNeedsResource(false)}
+        />
+      )}
       {isPickerOpen && (
         <ResourcePicker
           title={addLabel}

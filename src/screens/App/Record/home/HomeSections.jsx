@@ -5,6 +5,7 @@ import { EmptyState } from '@components/molecules/EmptyState';
 import { Section } from '@components/molecules/Section';
 import { hasOpenTimer } from '@domain/timers';
 import { listPlannedOrders } from '@domain/workLists';
+import { useDoubleTapGuard } from '@hooks/useDoubleTapGuard';
 import { useToday } from '@hooks/useNow';
 import { useOpenScreen } from '@hooks/useOpenScreen';
 import { useRecords } from '@hooks/useRecords';
@@ -28,6 +29,7 @@ export function HomeSections() {
   const { drafts, sentEntries } = useOwnWorkEntries();
   const plannedOrders = listPlannedOrders(useRecords(), today);
   const openScreen = useOpenScreen();
+  const runOnce = useDoubleTapGuard();
 
   if (drafts.length + sentEntries.length + plannedOrders.length === 0) {
     return <EmptyState icon={faStopwatch} title={t('home.emptyTitle')} message={t('home.emptyMessage')} />;
@@ -42,11 +44,11 @@ export function HomeSections() {
       {runningWork.length > 0 && (
         <Section title={t('home.running')}>
           {runningWork.map((workEntry) => (
-            <RunningWorkRow key={workEntry.id} workEntry={workEntry} />
+            <RunningWorkRow key={workEntry.id} workEntry={workEntry} runOnce={runOnce} />
           ))}
         </Section>
       )}
-      <PlannedOrdersSection orders={waitingOrders} />
+      <PlannedOrdersSection orders={waitingOrders} runOnce={runOnce} />
       {stoppedDrafts.length > 0 && (
         <Section title={t('home.drafts')} action={stoppedDrafts.length > MAX_DRAFT_COUNT && seeAllAction}>
           {stoppedDrafts.slice(0, MAX_DRAFT_COUNT).map(renderEntryRow)}

@@ -24,7 +24,7 @@ function useDistanceText(order, position) {
   return distanceMeters === 0 ? t('home.here') : formatDistance(distanceMeters);
 }
 
-export function PlannedOrderRow({ order, position }) {
+export function PlannedOrderRow({ order, position, runOnce }) {
   const { title } = useOrderDetails(order.id);
   const rowProps = useOrderRowProps(order, useDistanceText(order, position));
   const startWork = useStartWork();
@@ -33,7 +33,7 @@ export function PlannedOrderRow({ order, position }) {
   return (
     <ListRow
       {...rowProps}
-      actions={<StartButton name={title} onPress={() => startWork({ orderId: order.id })} />}
+      actions={<StartButton name={title} onPress={() => runOnce(() => startWork({ orderId: order.id }))} />}
       onPress={() => openScreen('OrderDetail', { orderId: order.id })}
     />
   );

@@ -6,7 +6,7 @@ import { usePosition } from '@hooks/usePosition';
 
 import { PlannedOrderRow } from './PlannedOrderRow';
 
-export function PlannedOrdersSection({ orders }) {
+export function PlannedOrdersSection({ orders, runOnce }) {
   const { t } = useTranslation('record');
   const { position } = usePosition({ isEnabled: orders.length > 0 });
 
@@ -14,7 +14,7 @@ export function PlannedOrdersSection({ orders }) {
     <Section title={t('home.planned')}>
       {orders.length === 0 && <EmptyRow message={t('home.nothingPlanned')} />}
       {orders.map((order) => (
-        <PlannedOrderRow key={order.id} order={order} position={position} />
+        <PlannedOrderRow key={order.id} order={order} position={position} runOnce={runOnce} />
       ))}
     </Section>
   );

@@ -15,7 +15,7 @@ import { TimerReading } from '../TimerReading';
 import { TimerRow } from '../TimerRow';
 
 /** A running entry, with buttons that act on all of its timers. */
-export function RunningWorkRow({ workEntry }) {
+export function RunningWorkRow({ workEntry, runOnce }) {
   const { title } = useOrderDetails(workEntry.orderId);
   const { production } = useWorkEntryFacts(workEntry);
   const { formatSpan } = useTimeLineTexts();
@@ -28,7 +28,14 @@ export function RunningWorkRow({ workEntry }) {
     <TimerRow
       icon={RESOURCE_ICONS.machine}
       title={title}
-      actions={<TimerButtons workEntryId={workEntry.id} openLines={workEntry.timeLines.filter(isOpen)} name={title} />}
+      actions={
+        <TimerButtons
+          workEntryId={workEntry.id}
+          openLines={workEntry.timeLines.filter(isOpen)}
+          name={title}
+          runOnce={runOnce}
+        />
+      }
       onPress={() => openScreen('WorkEntry', { workEntryId: workEntry.id })}
     >
       <TimerReading timeLine={timeLine} />

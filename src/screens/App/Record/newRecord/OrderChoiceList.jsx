@@ -12,6 +12,7 @@ import { buildOrderSections } from '@domain/orderList';
 import { searchOrders } from '@domain/workLists';
 import { useToday } from '@hooks/useNow';
 import { useRecords } from '@hooks/useRecords';
+import { spacing } from '@themes/layout';
 
 import { OrderChoiceRow } from './OrderChoiceRow';
 
@@ -34,22 +35,22 @@ export function OrderChoiceList({ orders, header, selectedOrderId, onSelect, onM
       : { icon: faClipboardList, title: t('newRecord.noOrdersTitle'), message: t('newRecord.noOrdersMessage') };
 
   return (
-    <CardList
-      header={
-        <Column gap="md">
-          {header}
-          {orders.length > 1 && <SearchInput placeholder={t('newRecord.search')} value={query} onChange={setQuery} />}
-        </Column>
-      }
-      sections={sections}
-      renderItem={(order) => (
-        <OrderChoiceRow order={order} isChecked={order.id === selectedOrderId} onPress={() => onSelect(order.id)} />
-      )}
-      emptyState={
-        <EmptyState {...emptyStateProps}>
-          <Button label={t('newRecord.makeOrder')} variant="tonal" onPress={onMakeOrder} />
-        </EmptyState>
-      }
-    />
+    <>
+      <Column gap="md" style={{ paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs }}>
+        {header}
+        {orders.length > 1 && <SearchInput placeholder={t('newRecord.search')} value={query} onChange={setQuery} />}
+      </Column>
+      <CardList
+        sections={sections}
+        renderItem={(order) => (
+          <OrderChoiceRow order={order} isChecked={order.id === selectedOrderId} onPress={() => onSelect(order.id)} />
+        )}
+        emptyState={
+          <EmptyState {...emptyStateProps}>
+            <Button label={t('newRecord.makeOrder')} variant="tonal" onPress={onMakeOrder} />
+          </EmptyState>
+        }
+      />
+    </>
   );
 }
