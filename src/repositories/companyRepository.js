@@ -1,16 +1,17 @@
 import { parseAttributes } from '@domain/schemas/attributeSchemas';
 import { companySchema } from '@domain/schemas/companySchema';
 
+import { buildUpsert } from './changes';
 import { createOwnerWrite } from './ownerWrite';
 
-export function createCompanyRepository(context) {
-  const writeAsOwner = createOwnerWrite(context);
+export function createCompanyRepository({ replica, getMembership }) {
+  const writeAsOwner = createOwnerWrite({ replica, getMembership });
 
   return {
     updateCompany: (baseRecord, attributes) =>
       writeAsOwner(() => {
         const payload = parseAttributes(companySchema, { ...baseRecord, ...attributes });
-        return [{ table: 'companies', recordId: baseRecord.id, op: 'upsert', payload, baseRecord }];
+        return [buildUpsert('companies', baseRecord.id, payload, baseRecord)];
       }),
   };
 }

@@ -1,23 +1,17 @@
 import { isCustomerInUse } from '@domain/customerUsage';
-import { checkOwner } from '@domain/permissions';
 import { getFieldsByCustomerId } from '@domain/recordIndexes';
 import { parseAttributes } from '@domain/schemas/attributeSchemas';
 import { customerSchema } from '@domain/schemas/customerSchema';
 
+import { buildDelete, buildUpsert } from './changes';
 import { getExistingRecord } from './existingRecord';
-
-function buildUpsert(recordId, payload, baseRecord) {
-  return { table: 'customers', recordId, op: 'upsert', payload, baseRecord };
-}
-
-function buildDelete(table, recordId) {
-  return { table, recordId, op: 'delete', payload: {} };
-}
+import { createOwnerWrite } from './ownerWrite';
 
 export function createCustomerRepository({ replica, createId, getMembership, isSampleMode = false }) {
+  const writeAsOwner = createOwnerWrite({ replica, getMembership });
+
   function changeCustomer(customerId, buildChanges) {
-    return replica.write((records) => {
-      checkOwner(getMembership());
+    return writeAsOwner((records) => {
       getExistingRecord(records, 'customers', customerId);
       return buildChanges(records);
     });
@@ -26,10 +20,11 @@ export function createCustomerRepository({ replica, createId, getMembership, isS
   /** Creates all customers or, if one is invalid, none. Resolves to their ids. */
   async function createCustomers(attributesList) {
     const customerIds = attributesList.map(() => createId());
-    await replica.write(() => {
-      checkOwner(getMembership());
-      return customerIds.map((id, index) => buildUpsert(id, parseAttributes(customerSchema, attributesList[index])));
-    });
+    await writeAsOwner(() =>
+      customerIds.map((id, index) =>
+        buildUpsert('customers', id, parseAttributes(customerSchema, attributesList[index])),
+      ),
+    );
     return customerIds;
   }
 
@@ -41,16 +36,21 @@ export function createCustomerRepository({ replica, createId, getMembership, isS
   /** Saves what differs between attributes and baseRecord, the record that the form was opened with. */
   function updateCustomer(baseRecord, attributes) {
     return changeCustomer(baseRecord.id, () => [
-      buildUpsert(baseRecord.id, parseAttributes(customerSchema, { ...baseRecord, ...attributes }), baseRecord),
+      buildUpsert(
+        'customers',
+        baseRecord.id,
+        parseAttributes(customerSchema, { ...baseRecord, ...attributes }),
+        baseRecord,
+      ),
     ]);
   }
 
   function archiveCustomer(customerId) {
-    return changeCustomer(customerId, () => [buildUpsert(customerId, { archived: true })]);
+    return changeCustomer(customerId, () => [buildUpsert('customers', customerId, { archived: true })]);
   }
 
   function restoreCustomer(customerId) {
-    return changeCustomer(customerId, () => [buildUpsert(customerId, { archived: false })]);
+    return changeCustomer(customerId, () => [buildUpsert('customers', customerId, { archived: false })]);
   }
 
   /**
@@ -60,7 +60,7 @@ export function createCustomerRepository({ replica, createId, getMembership, isS
   function deleteCustomer(customerId) {
     return changeCustomer(customerId, (records) => {
       if (isCustomerInUse(records, customerId)) {
-        return [buildUpsert(customerId, { archived: true })];
+        return [buildUpsert('customers', customerId, { archived: true })];
       }
       const fields = getFieldsByCustomerId(records.fields).get(customerId) ?? [];
       const localFields = fields.filter((field) => isSampleMode || field.version === 0);

@@ -1,8 +1,11 @@
 import { AppError } from '@domain/AppError';
 import { isFieldInUse } from '@domain/fieldUsage';
-import { checkOwner } from '@domain/permissions';
 import { parseAttributes } from '@domain/schemas/attributeSchemas';
 import { buildFieldAttributes, createFieldSchema, getFieldValues } from '@domain/schemas/fieldSchema';
+
+import { buildDelete, buildUpsert } from './changes';
+import { getExistingRecord } from './existingRecord';
+import { createOwnerWrite } from './ownerWrite';
 
 const GEOMETRY_VALUE_NAMES = ['boundary', 'pinPosition', 'manualAreaHa'];
 
@@ -19,24 +22,13 @@ function hasGeometryChanged(field, values) {
   return GEOMETRY_VALUE_NAMES.some((key) => JSON.stringify(values[key]) !== JSON.stringify(storedValues[key]));
 }
 
-function checkFieldExists(records, fieldId) {
-  if (!records.fields.has(fieldId)) {
-    throw new AppError('not_found', `field id=${fieldId} does not exist`);
-  }
-}
-
 /** Each `values` argument holds FieldValues; see fieldSchema.js. */
 export function createFieldRepository({ replica, createId, getMembership }) {
-  function writeAsOwner(buildChanges) {
-    return replica.write((records) => {
-      checkOwner(getMembership());
-      return buildChanges(records).map((change) => ({ table: 'fields', op: 'upsert', ...change }));
-    });
-  }
+  const writeAsOwner = createOwnerWrite({ replica, getMembership });
 
   async function createField(values) {
     const recordId = createId();
-    await writeAsOwner((records) => [{ recordId, payload: buildPayload(records, values) }]);
+    await writeAsOwner((records) => [buildUpsert('fields', recordId, buildPayload(records, values))]);
     return recordId;
   }
 
@@ -44,10 +36,9 @@ export function createFieldRepository({ replica, createId, getMembership }) {
   async function createFields(valuesList) {
     const recordIds = valuesList.map(() => createId());
     await writeAsOwner((records) =>
-      valuesList.map((values, index) => ({
-        recordId: recordIds[index],
-        payload: buildPayload(records, values, values.boundary),
-      })),
+      valuesList.map((values, index) =>
+        buildUpsert('fields', recordIds[index], buildPayload(records, values, values.boundary)),
+      ),
     );
     return recordIds;
   }
@@ -55,21 +46,21 @@ export function createFieldRepository({ replica, createId, getMembership }) {
   /** Saves what differs between values and `field`, the record that the form was opened with. */
   function updateField(field, values) {
     return writeAsOwner((records) => {
-      checkFieldExists(records, field.id);
+      getExistingRecord(records, 'fields', field.id);
       const { name, customerId, ...geometryAttributes } = buildPayload(records, values, field.boundary);
       // Recomputing an unchanged geometry could round differently from the stored one, and would count as an edit.
       const payload = { name, customerId, ...(hasGeometryChanged(field, values) && geometryAttributes) };
-      return [{ recordId: field.id, baseRecord: field, payload }];
+      return [buildUpsert('fields', field.id, payload, field)];
     });
   }
 
   function deleteField(recordId) {
     return writeAsOwner((records) => {
-      checkFieldExists(records, recordId);
+      getExistingRecord(records, 'fields', recordId);
       if (isFieldInUse(records, recordId)) {
         throw new AppError('map:errors.fieldInUse', `field id=${recordId} is referenced by an order or a work entry`);
       }
-      return [{ recordId, op: 'delete', payload: {} }];
+      return [buildDelete('fields', recordId)];
     });
   }
 

@@ -1,6 +1,7 @@
 import { parseAttributes } from '@domain/schemas/attributeSchemas';
 import { MASTER_DATA_SCHEMAS } from '@domain/schemas/masterDataSchemas';
 
+import { buildUpsert } from './changes';
 import { createOwnerWrite } from './ownerWrite';
 
 /** Recorded quantities depend on a product's kind and unit. */
@@ -12,15 +13,13 @@ export function createMasterDataRepository({ replica, createId, getMembership })
 
   return {
     createRecord: (table, attributes) =>
-      writeAsOwner(() => [
-        { table, recordId: createId(), op: 'upsert', payload: parseAttributes(MASTER_DATA_SCHEMAS[table], attributes) },
-      ]),
+      writeAsOwner(() => [buildUpsert(table, createId(), parseAttributes(MASTER_DATA_SCHEMAS[table], attributes))]),
 
     updateRecord: (table, baseRecord, attributes) =>
       writeAsOwner(() => {
         const schema = MASTER_DATA_SCHEMAS[table].omit(FIXED_ATTRIBUTE_NAMES);
         const payload = parseAttributes(schema, { ...baseRecord, ...attributes });
-        return [{ table, recordId: baseRecord.id, op: 'upsert', payload, baseRecord }];
+        return [buildUpsert(table, baseRecord.id, payload, baseRecord)];
       }),
   };
 }

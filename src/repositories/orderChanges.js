@@ -1,10 +1,8 @@
 import { hasReachedStatus } from '@domain/orderRules';
 
-export function buildOrderChange(recordId, payload, baseRecord) {
-  return { table: 'orders', recordId, op: 'upsert', payload, baseRecord };
-}
+import { buildUpsert } from './changes';
 
 /** Returns the changes that advance order to targetStatus: none if it is already that far. */
 export function buildForwardSteps(order, targetStatus) {
-  return hasReachedStatus(order, targetStatus) ? [] : [buildOrderChange(order.id, { status: targetStatus })];
+  return hasReachedStatus(order, targetStatus) ? [] : [buildUpsert('orders', order.id, { status: targetStatus })];
 }

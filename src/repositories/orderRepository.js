@@ -4,8 +4,9 @@ import { calculateInvoiceAmount } from '@domain/orderTotals';
 import { parseAttributes } from '@domain/schemas/attributeSchemas';
 import { orderSchema } from '@domain/schemas/orderSchema';
 
+import { buildDelete, buildUpsert } from './changes';
 import { getExistingRecord } from './existingRecord';
-import { buildForwardSteps, buildOrderChange } from './orderChanges';
+import { buildForwardSteps } from './orderChanges';
 import { createOwnerWrite } from './ownerWrite';
 
 const FIXED_ATTRIBUTE_NAMES = ['customerId', 'taskTemplateId'];
@@ -27,7 +28,7 @@ function buildInvoiceChange(records, { orderId, amount }) {
     const message = `order id=${orderId} has amount=${currentAmount}, expected ${amount}`;
     throw new AppError('orders:errors.amountChanged', message);
   }
-  return buildOrderChange(orderId, { status: 'invoiced' });
+  return buildUpsert('orders', orderId, { status: 'invoiced' });
 }
 
 export function createOrderRepository({ replica, createId, getMembership }) {
@@ -44,7 +45,7 @@ export function createOrderRepository({ replica, createId, getMembership }) {
       const orderId = createId();
       await replica.write((records) => {
         getExistingRecord(records, 'customers', payload.customerId);
-        return [buildOrderChange(orderId, payload)];
+        return [buildUpsert('orders', orderId, payload)];
       });
       return orderId;
     },
@@ -53,7 +54,7 @@ export function createOrderRepository({ replica, createId, getMembership }) {
       writeAsOwner((records) => {
         const payload = parseAttributes(orderSchema, { ...baseRecord, ...attributes });
         checkFixedAttributes(records, baseRecord, payload);
-        return [buildOrderChange(baseRecord.id, payload, baseRecord)];
+        return [buildUpsert('orders', baseRecord.id, payload, baseRecord)];
       }),
 
     startOrder: (orderId) => advanceOrder(orderId, 'in_progress'),
@@ -72,7 +73,7 @@ export function createOrderRepository({ replica, createId, getMembership }) {
       writeAsOwner((records) => {
         const { id } = getExistingRecord(records, 'orders', baseRecord.id);
         const previousStatus = getPreviousStatus(baseRecord, getMembership());
-        return previousStatus === null ? [] : [buildOrderChange(id, { status: previousStatus })];
+        return previousStatus === null ? [] : [buildUpsert('orders', id, { status: previousStatus })];
       }),
 
     deleteOrder: (orderId) =>
@@ -80,7 +81,7 @@ export function createOrderRepository({ replica, createId, getMembership }) {
         if (!canDeleteOrder(records, getExistingRecord(records, 'orders', orderId))) {
           throw new AppError('orders:errors.notDeletable', `order id=${orderId} is not open or has work entries`);
         }
-        return [{ table: 'orders', recordId: orderId, op: 'delete', payload: {} }];
+        return [buildDelete('orders', orderId)];
       }),
   };
 }

@@ -1,20 +1,18 @@
 import { AppError } from '@domain/AppError';
 import { MAX_PHOTO_COUNT } from '@domain/limits';
-import { checkWorkEntryEditable } from '@domain/workEntryRules';
 import { MEDIA_TABLE } from '@sync/syncItems';
+
+import { buildUpsert } from './changes';
+import { getEditableWorkEntry } from './workEntryChanges';
 
 export function createPhotoRepository({ replica, createId, getMembership, photoStorage }) {
   /** Stores an entry's new photoIds and the matching change of the upload queue in one storage call. */
   function writePhotoIds(workEntryId, getPhotoIds, mediaChange) {
     return replica.write((records) => {
-      const workEntry = records.workEntries.get(workEntryId);
-      if (!workEntry) {
-        throw new AppError('not_found', `work entry id=${workEntryId} does not exist`);
-      }
-      checkWorkEntryEditable(getMembership(), workEntry);
+      const workEntry = getEditableWorkEntry(records, workEntryId, getMembership());
       const payload = { photoIds: getPhotoIds(workEntry.photoIds) };
       return [
-        { table: 'workEntries', recordId: workEntryId, op: 'upsert', payload },
+        buildUpsert('workEntries', workEntryId, payload),
         { table: MEDIA_TABLE, payload: { workEntryId }, ...mediaChange },
       ];
     });

@@ -7,12 +7,13 @@ import { reviewNoteSchema } from '@domain/schemas/reviewNoteSchema';
 import { hasEqualValues } from '@sync/attributeValues';
 import { toPayload } from '@sync/recordAttributes';
 
+import { buildUpsert } from './changes';
 import { getExistingRecord } from './existingRecord';
-import { buildForwardSteps, buildOrderChange } from './orderChanges';
+import { buildForwardSteps } from './orderChanges';
 import { createOwnerWrite } from './ownerWrite';
 
 function buildReviewChange(baseRecord, payload) {
-  return { table: 'workEntries', recordId: baseRecord.id, op: 'upsert', payload, baseRecord };
+  return buildUpsert('workEntries', baseRecord.id, payload, baseRecord);
 }
 
 function getWorkEntryWithStatus(records, workEntryId, expectedStatus) {
@@ -75,7 +76,7 @@ export function createReviewRepository({ replica, createId, getMembership }) {
         const workEntry = getWorkEntryWithStatus(records, workEntryId, 'submitted');
         const orderId = createId();
         return [
-          buildOrderChange(orderId, buildFollowUpOrder(records, workEntry)),
+          buildUpsert('orders', orderId, buildFollowUpOrder(records, workEntry)),
           buildReviewChange(workEntry, { orderId }),
         ];
       }),

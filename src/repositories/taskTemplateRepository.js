@@ -5,6 +5,7 @@ import { taskTemplateSchema } from '@domain/schemas/taskTemplateSchema';
 import { listCopies } from '@domain/taskTemplates';
 import { normalizeText } from '@domain/textSearch';
 
+import { buildUpsert } from './changes';
 import { getExistingRecord } from './existingRecord';
 import { createOwnerWrite } from './ownerWrite';
 
@@ -14,10 +15,6 @@ export function listMissingStandardTasks(taskTemplates, language) {
   return getStandardTasks(language).filter(({ name }) => !names.has(normalizeText(name)));
 }
 
-function buildChange(recordId, payload, baseRecord) {
-  return { table: 'taskTemplates', recordId, op: 'upsert', payload, baseRecord };
-}
-
 export function createTaskTemplateRepository({ replica, createId, getMembership }) {
   const writeAsOwner = createOwnerWrite({ replica, getMembership });
 
@@ -25,13 +22,16 @@ export function createTaskTemplateRepository({ replica, createId, getMembership 
     adoptStandardTasks: (language) =>
       writeAsOwner((records) =>
         listMissingStandardTasks(records.taskTemplates, language).map(({ name, unitBasis }) =>
-          buildChange(createId(), { name, unitBasis, origin: 'office' }),
+          buildUpsert('taskTemplates', createId(), { name, unitBasis, origin: 'office' }),
         ),
       ),
 
     createTaskTemplate: (attributes) =>
       writeAsOwner(() => [
-        buildChange(createId(), { ...parseAttributes(taskTemplateSchema, attributes), origin: 'office' }),
+        buildUpsert('taskTemplates', createId(), {
+          ...parseAttributes(taskTemplateSchema, attributes),
+          origin: 'office',
+        }),
       ]),
 
     /** Adds a phone-added copy of a template. It takes the parent's unitBasis and, for a worker, its price. */
@@ -40,7 +40,7 @@ export function createTaskTemplateRepository({ replica, createId, getMembership 
         const { unitBasis, pricePerUnit } = getExistingRecord(records, 'taskTemplates', parentId);
         const inherited = isOwner(getMembership()) ? { unitBasis } : { unitBasis, pricePerUnit };
         const payload = parseAttributes(taskTemplateSchema, { pricePerUnit, ...attributes, ...inherited });
-        return [buildChange(createId(), { ...payload, origin: 'phone', parentId })];
+        return [buildUpsert('taskTemplates', createId(), { ...payload, origin: 'phone', parentId })];
       }),
 
     updateTaskTemplate: (baseRecord, attributes, { shouldRepriceCopies = false } = {}) =>
@@ -48,8 +48,8 @@ export function createTaskTemplateRepository({ replica, createId, getMembership 
         const payload = parseAttributes(taskTemplateSchema.omit(['unitBasis']), { ...baseRecord, ...attributes });
         const copies = shouldRepriceCopies ? listCopies(records.taskTemplates, baseRecord.id) : [];
         return [
-          buildChange(baseRecord.id, payload, baseRecord),
-          ...copies.map((copy) => buildChange(copy.id, { pricePerUnit: payload.pricePerUnit })),
+          buildUpsert('taskTemplates', baseRecord.id, payload, baseRecord),
+          ...copies.map((copy) => buildUpsert('taskTemplates', copy.id, { pricePerUnit: payload.pricePerUnit })),
         ];
       }),
   };
