@@ -53,8 +53,8 @@ test('a job with timers', async ({ openDevice, t }) => {
   await pressButton(device, t('record:time.pauseAll'));
   await captureScreen(device, 'WorkEntry', 'paused');
 
-  await pressButton(device, t('record:time.resumeAll'));
   await pressButton(device, t('actions.back'));
+  await pressButton(device, new RegExp(t('record:time.resume', { name: '.*Hof Birkenweg' })));
   await captureScreen(device, 'RecordHome', 'running');
 
   await pressButton(device, t('record:home.newRecord'));
