@@ -71,7 +71,7 @@ async function inviteWorker(owner) {
   await pressButtons(owner, 'Team and access', 'Invite someone');
   await fillInputs(owner, { Email: WORKER_EMAIL, Name: 'Driver 1' });
   await pressButton(owner, 'Send invitation');
-  await expectText(owner, 'valid until');
+  await expectText(owner, 'Driver · expires');
 }
 
 async function joinCompany(worker, apiServer) {

@@ -85,7 +85,7 @@ test('password reset', async ({ openDevice, apiServer, t }) => {
   await pressButton(device, t('auth:code.send'));
   await fillInputs(device, { [t('auth:code.label')]: 'K7QM 4XDP', [t('auth:password.new')]: 'a new password' });
   await pressButton(device, t('auth:reset.submit'));
-  await captureWithText(device, t('errors:invalid_code'), 'ResetPassword', 'wrong-code');
+  await captureWithText(device, t('account:errors.invalid_code'), 'ResetPassword', 'wrong-code');
 });
 
 test('joining', async ({ openDevice, apiServer, seedCompany, request, t }) => {
@@ -126,7 +126,7 @@ test('invitations', async ({ openDevice, seedCompany, request, t }) => {
   await device.page.getByRole('radio', { name: 'Timo Wiese' }).click();
   await fillInputs(device, { [t('auth:signIn.email')]: worker.email });
   await pressButton(device, t('account:invite.submit'));
-  await captureWithText(device, t('errors:already_member'), 'Invite', 'already-member');
+  await captureWithText(device, t('account:errors.already_member'), 'Invite', 'already-member');
 });
 
 test('members', async ({ openDevice, seedCompany, t }) => {

@@ -13,7 +13,8 @@ function buildSeedArguments({ records = {}, accounts = [] } = {}) {
   return {
     records: { ...records, companies, memberships },
     accounts: memberships.map(
-      (_, index) => accounts[index] ?? { email: `${randomUUID()}@windrow.example`, password: randomUUID() },
+      ({ role }, index) =>
+        accounts[index] ?? { email: `${role}.${randomUUID().slice(-12)}@windrow.example`, password: randomUUID() },
     ),
   };
 }

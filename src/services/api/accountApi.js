@@ -1,7 +1,11 @@
+import { createAccountRequest } from './accountErrors';
+
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 /** The account calls of a signed-in user. They bypass the sync queue, so they need a connection. */
-export function createAccountApi({ request }) {
+export function createAccountApi(apiClient) {
+  const request = createAccountRequest(apiClient);
+
   return {
     /** @param {Schemas['PasswordChange']} data */
     changePassword: (data) => request({ method: 'post', url: '/password/change', data }),

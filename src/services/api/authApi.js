@@ -1,7 +1,11 @@
+import { createAccountRequest } from './accountErrors';
+
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 /** The calls that need no token. A call that signs in resolves to a login: `{ email, token, refreshToken, memberships }`. */
-export function createAuthApi({ request }) {
+export function createAuthApi(apiClient) {
+  const request = createAccountRequest(apiClient);
+
   function postJson(url, data) {
     return request({ method: 'post', url, data });
   }

@@ -11,21 +11,23 @@ import { showToast } from '@hooks/useAction';
 import { useForm } from '@hooks/useForm';
 import { useSession } from '@hooks/useSession';
 
+import { useCloseScreen } from './useCloseScreen';
 import { ConnectionNotice } from '../shared/ConnectionNotice';
 import { FormScreen } from '../shared/FormScreen';
 
-export function ChangePasswordScreen({ navigation }) {
+export function ChangePasswordScreen() {
   const { t } = useTranslation('auth');
   const { session } = useSession();
   const { changePassword } = useAccountApi();
   const newPasswordInputRef = useRef(null);
+  const closeScreen = useCloseScreen();
   const form = useForm({
     initialValues: { currentPassword: '', newPassword: '' },
     schema: passwordChangeSchema,
     async onSubmit(values) {
       await changePassword(values);
       showToast(t('password.changed'));
-      navigation.goBack();
+      closeScreen();
     },
   });
 

@@ -8,7 +8,7 @@ import { useFormatters } from '@context/FormattersContext';
 import { toCalendarDate } from '@domain/calendarDates';
 import { useNow } from '@hooks/useNow';
 
-export function InvitationRow({ invitation, onPress }) {
+export function InvitationRow({ invitation, isExpanded = false, onPress }) {
   const { t } = useTranslation('account');
   const { formatDate } = useFormatters();
   const isExpired = new Date(invitation.expiresAt) <= useNow();
@@ -17,12 +17,14 @@ export function InvitationRow({ invitation, onPress }) {
   return (
     <ListRow
       title={invitation.displayName}
-      subtitle={invitation.email}
       leading={<IconTile isRound icon={faEnvelope} tone={isExpired ? 'error' : 'warning'} />}
       onPress={onPress}
     >
+      <AppText variant="secondary" numberOfLines={isExpanded ? undefined : 1}>
+        {invitation.email}
+      </AppText>
       <AppText variant="caption" color={isExpired ? 'error' : 'onSurfaceVariant'}>
-        {t(isExpired ? 'invitations.expired' : 'invitations.validUntil', parameters)}
+        {t(isExpired ? 'invitations.expired' : 'invitations.expires', parameters)}
       </AppText>
     </ListRow>
   );

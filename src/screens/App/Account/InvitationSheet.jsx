@@ -33,7 +33,7 @@ export function InvitationSheet({ invitation, onReload, onClose }) {
       onClose={onClose}
     >
       <Card>
-        <InvitationRow invitation={invitation} />
+        <InvitationRow isExpanded invitation={invitation} />
       </Card>
       <AppText variant="secondary">{t('invitations.sheetHint')}</AppText>
       <Button

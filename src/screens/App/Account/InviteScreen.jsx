@@ -16,15 +16,17 @@ import { LANGUAGE_NAMES } from '@i18n/i18n';
 
 import { RoleSection } from './RoleSection';
 import { StaffLinkInput } from './StaffLinkInput';
+import { useCloseScreen } from './useCloseScreen';
 import { ConnectionNotice } from '../shared/ConnectionNotice';
 import { FormScreen } from '../shared/FormScreen';
 
 const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value, label }));
 
-export function InviteScreen({ navigation }) {
+export function InviteScreen() {
   const { t, i18n } = useTranslation('account');
   const { createInvitation } = useAccountApi();
   const staffById = useTable('staff');
+  const closeScreen = useCloseScreen();
   const form = useForm({
     initialValues: { email: '', displayName: '', role: 'worker', staffId: null, language: i18n.language },
     schema: invitationSchema,
@@ -32,7 +34,7 @@ export function InviteScreen({ navigation }) {
       const invitation = parseAttributes(invitationSchema, values);
       await createInvitation(invitation);
       showToast(t('invite.sent', { email: invitation.email }));
-      navigation.goBack();
+      closeScreen();
     },
   });
 

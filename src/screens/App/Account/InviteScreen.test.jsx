@@ -1,9 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildStaff } from '@tests/support/factories';
 import { navigateTo, renderApp } from '@tests/support/renderApp';
 import { stubError, stubSuccess } from '@tests/support/routeStubs';
-import { pressText, typeText } from '@tests/support/userEvents';
+import { pressLabel, pressText, typeText } from '@tests/support/userEvents';
 
 const EMAIL = 'driver@windrow.example';
 
@@ -38,6 +38,38 @@ test.each([
   await pressText('Driver 7');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue(expectedName);
+});
+
+test('a reply that arrives after the user went back closes no other screen', async () => {
+  const { server } = await renderApp();
+  let sendResponse;
+  server.stubRoute('POST /invitations', () => new Promise((resolve) => (sendResponse = resolve)));
+  await navigateTo('Team');
+  await submitInvitation();
+  await pressLabel('Back');
+
+  await act(async () => sendResponse({ status: 204 }));
+
+  await screen.findByText(`Invitation sent to ${EMAIL}`);
+  expect(screen.getByText('Members · 1')).toBeOnTheScreen();
+});
+
+test('an unsent staff record is pushed before the invitation that names it', async () => {
+  const { server } = await renderApp();
+  const invitations = stubSuccess(server, 'POST /invitations');
+  const restorePush = server.stubRoute('POST /sync/push', () => ({ status: 503 }));
+  await navigateTo('StaffEdit');
+  await typeText('Name', 'Driver 7');
+  await pressText('Save');
+  await navigateTo('Invite');
+  await pressText('Create a new one');
+  await pressText('Driver 7');
+  restorePush();
+
+  await submitInvitation();
+
+  await screen.findByText(`Invitation sent to ${EMAIL}`);
+  expect(server.getRecord(invitations[0].staffId).name).toBe('Driver 7');
 });
 
 test('an unavailable mail queue is reported inline', async () => {

@@ -19,23 +19,25 @@ import { RemoveMemberButton } from './RemoveMemberButton';
 import { RoleSection } from './RoleSection';
 import { StaffLinkInput } from './StaffLinkInput';
 import { StaffRatesCard } from './StaffRatesCard';
+import { useCloseScreen } from './useCloseScreen';
 import { ConnectionNotice } from '../shared/ConnectionNotice';
 import { FormScreen } from '../shared/FormScreen';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
 
-function MemberForm({ member, onDone }) {
+function MemberForm({ member }) {
   const { t } = useTranslation('account');
   const { listMemberAccounts, updateMember } = useAccountApi();
   const account = useServerData(listMemberAccounts).data?.find(({ id }) => id === member.id);
   const membershipsById = useTable('memberships');
   const isSelf = useMembership().id === member.id;
+  const closeScreen = useCloseScreen();
   const form = useForm({
     initialValues: member,
     schema: memberSchema,
     async onSubmit(values, baseValues) {
       await updateMember(member.id, buildMemberUpdate(parseAttributes(memberSchema, values), baseValues));
-      onDone();
+      closeScreen();
     },
   });
   const staff = useRecord('staff', form.values.staffId);
@@ -63,12 +65,12 @@ function MemberForm({ member, onDone }) {
         <RoleSection {...form.getInputProps('role')} />
       )}
       {isSelf && form.values.role === 'worker' && <Notice tone="warning" message={t('member.selfDemotion')} />}
-      {!isSelf && <RemoveMemberButton member={member} onRemoved={onDone} />}
+      {!isSelf && <RemoveMemberButton member={member} onRemoved={closeScreen} />}
     </FormScreen>
   );
 }
 
-export function MemberScreen({ navigation, route }) {
+export function MemberScreen({ route }) {
   const { t } = useTranslation('more');
   const isOwner = useIsOwner();
   const member = useRecord('memberships', route.params.membershipId);
@@ -76,9 +78,5 @@ export function MemberScreen({ navigation, route }) {
   if (!isOwner) {
     return <OwnerOnlyScreen title={t('links.Team')} />;
   }
-  return member ? (
-    <MemberForm member={member} onDone={navigation.goBack} />
-  ) : (
-    <MissingRecordScreen title={t('links.Team')} />
-  );
+  return member ? <MemberForm member={member} /> : <MissingRecordScreen title={t('links.Team')} />;
 }

@@ -20,13 +20,7 @@ export function InvitationCodeStep({ initialEmail = '', onSubmit, ...stepProps }
   });
 
   return (
-    <StepScreen
-      form={form}
-      icon={faEnvelope}
-      heading={t('join.heading')}
-      message={t('join.message')}
-      {...stepProps}
-    >
+    <StepScreen form={form} icon={faEnvelope} heading={t('join.heading')} message={t('join.message')} {...stepProps}>
       <EmailInput
         label={t('signIn.email')}
         autoComplete="username"
