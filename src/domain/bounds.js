@@ -3,7 +3,7 @@ import memoize from 'memoize-one';
 
 /** @typedef {{ west: number, south: number, east: number, north: number }} Bounds A bounding box in degrees. */
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 const { a: EQUATORIAL_RADIUS_METERS, f: FLATTENING } = Constants.WGS84;
 const ECCENTRICITY_SQUARED = FLATTENING * (2 - FLATTENING);
 

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { Path, Svg } from 'react-native-svg';
 
 import { useTheme } from '@context/ThemeContext';
+import { calculateBounds, RADIANS_PER_DEGREE } from '@domain/bounds';
 import { TONES } from '@themes/colors';
 import { sizes } from '@themes/layout';
 
@@ -10,15 +11,13 @@ import { IconTile } from './IconTile';
 import { Tile } from './Tile';
 
 const VIEW_BOX = '-22 -22 44 44';
-const OUTLINE_SIZE = 30;
+const BOUNDARY_SIZE = 30;
 
-/** Returns an SVG path of boundary, centred on the origin and scaled to OUTLINE_SIZE. */
-function buildOutlinePath({ coordinates: rings }) {
-  const lngs = rings[0].map(([lng]) => lng);
-  const lats = rings[0].map(([, lat]) => lat);
-  const [west, east, south, north] = [Math.min(...lngs), Math.max(...lngs), Math.min(...lats), Math.max(...lats)];
-  const lngScale = Math.cos((north * Math.PI) / 180);
-  const scale = OUTLINE_SIZE / Math.max((east - west) * lngScale, north - south, Number.EPSILON);
+/** Returns an SVG path of boundary, centred on the origin and scaled to BOUNDARY_SIZE. */
+function buildBoundaryPath({ coordinates: rings }) {
+  const { west, south, east, north } = calculateBounds(rings[0]);
+  const lngScale = Math.cos(north * RADIANS_PER_DEGREE);
+  const scale = BOUNDARY_SIZE / Math.max((east - west) * lngScale, north - south, Number.EPSILON);
 
   function formatVertex([lng, lat]) {
     const x = (lng - (west + east) / 2) * lngScale * scale;
@@ -29,7 +28,7 @@ function buildOutlinePath({ coordinates: rings }) {
   return rings.map((ring) => `M${ring.map(formatVertex).join('L')}Z`).join('');
 }
 
-/** Shows a field by its own outline, or fallbackIcon if there is no boundary. */
+/** Draws boundary, or fallbackIcon if there is none. */
 export const FieldThumbnail = memo(function FieldThumbnail({
   boundary,
   fallbackIcon = faLocationDot,
@@ -45,7 +44,7 @@ export const FieldThumbnail = memo(function FieldThumbnail({
     <Tile tone={tone} size={size}>
       <Svg width={size} height={size} viewBox={VIEW_BOX}>
         <Path
-          d={buildOutlinePath(boundary)}
+          d={buildBoundaryPath(boundary)}
           fill={color}
           fillOpacity={0.25}
           fillRule="evenodd"

@@ -1,4 +1,4 @@
-import { getMetersPerDegree } from '@domain/bounds';
+import { getMetersPerDegree, RADIANS_PER_DEGREE } from '@domain/bounds';
 
 /**
  * @typedef {object} Camera A view of the Mercator plane, whose unit is one degree of longitude and whose y grows south.
@@ -7,7 +7,6 @@ import { getMetersPerDegree } from '@domain/bounds';
  * @property {number} resolution Plane units per dp. Interpolating all three linearly keeps a zoom's focal point still.
  */
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const MIN_RESOLUTION = 1e-6;
 const MAX_RESOLUTION = 0.25;
 const FIT_MARGIN_RATIO = 0.08;

@@ -15,8 +15,7 @@ import { getFieldsByCustomerId } from '@domain/recordIndexes';
 import { joinDetails } from '@i18n/joinDetails';
 
 import { TaskTemplatePills } from './TaskTemplatePills';
-
-const STATUS_TONES = { archived: 'neutral', in_progress: 'warning', open: 'info', done: 'primary', idle: 'neutral' };
+import { STATUS_TONES } from '../shared/statusTones';
 
 /** Below this width, or its equivalent with larger text, a row leaves out details instead of truncating them. */
 const FULL_DETAIL_MIN_WIDTH = 360;

@@ -13,6 +13,7 @@ import { useFormatters } from '@context/FormattersContext';
 import { measureBoundary, splitBoundary } from '@domain/boundaries';
 import { calculateBounds } from '@domain/bounds';
 import { getDetailBounds } from '@domain/mapFocus';
+import { joinDetails } from '@i18n/joinDetails';
 
 import { StaticMap } from '../shared/StaticMap';
 
@@ -42,8 +43,10 @@ export function BoundarySection({ form, otherFields, onEdit }) {
             </AppText>
           )}
           <AppText variant="caption">
-            {t('field.cornerCount', { count: vertices.length })}
-            {holes.length > 0 && ` · ${t('field.holeCount', { count: holes.length })}`}
+            {joinDetails([
+              t('field.cornerCount', { count: vertices.length }),
+              holes.length > 0 && t('field.holeCount', { count: holes.length }),
+            ])}
           </AppText>
         </Column>
         <Button label={t('field.editOutline')} icon={faDrawPolygon} variant="tonal" size="medium" onPress={onEdit} />

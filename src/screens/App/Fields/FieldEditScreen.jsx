@@ -1,10 +1,7 @@
-import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@components/molecules/EmptyState';
-import { Screen } from '@components/organisms/Screen';
 import { showToast, useAction } from '@hooks/useAction';
 import { useIsOwner } from '@hooks/useMembership';
 import { useRecord } from '@hooks/useRecords';
@@ -13,6 +10,7 @@ import { createFieldRepository } from '@repositories/fieldRepository';
 
 import { FieldForm } from './FieldForm';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
 
 export function FieldEditScreen({ route }) {
   const { t } = useTranslation('map');
@@ -43,9 +41,11 @@ export function FieldEditScreen({ route }) {
 
   if (!isOwner) {
     return (
-      <Screen title={t('field.editTitle')}>
-        <EmptyState icon={faLock} title={t('field.readOnlyTitle')} message={t('field.readOnlyMessage')} />
-      </Screen>
+      <OwnerOnlyScreen
+        title={t('field.editTitle')}
+        heading={t('field.readOnlyTitle')}
+        message={t('field.readOnlyMessage')}
+      />
     );
   }
   if (fieldId && !field && !isDeleting) {

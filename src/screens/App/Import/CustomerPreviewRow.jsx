@@ -9,6 +9,7 @@ import { Icon } from '@components/atoms/Icon';
 import { Row } from '@components/atoms/Row';
 import { ChoiceRow } from '@components/molecules/ChoiceRow';
 import { ListRow } from '@components/molecules/ListRow';
+import { joinDetails } from '@i18n/joinDetails';
 import { TONES } from '@themes/colors';
 import { spacing } from '@themes/layout';
 
@@ -32,7 +33,7 @@ export function CustomerPreviewRow({ row, isChecked, hasSourceName, onToggle }) 
   const { tone, icon: statusIcon } = STATUS_APPEARANCES[row.status];
   const rowLabel = joinTexts([hasSourceName && row.sourceName, t('preview.row', { rowNumber: row.rowNumber })], ', ');
   const contentProps = {
-    title: row.attributes.name || joinTexts(row.cells, ' · '),
+    title: row.attributes.name || joinDetails(row.cells),
     titleColor: isChecked ? 'onSurface' : 'onSurfaceVariant',
     children: (
       <>

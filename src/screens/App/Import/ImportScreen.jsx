@@ -1,15 +1,13 @@
-import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@components/molecules/EmptyState';
-import { Screen } from '@components/organisms/Screen';
 import { useImportFile } from '@hooks/useImportFile';
 import { useIsOwner } from '@hooks/useMembership';
 
 import { FileStep } from './FileStep';
 import { ParsedFileSteps } from './ParsedFileSteps';
 import { ParsingStep } from './ParsingStep';
+import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
 
 export function ImportScreen({ route }) {
   const { t } = useTranslation('imports');
@@ -23,11 +21,7 @@ export function ImportScreen({ route }) {
   }
 
   if (!isOwner) {
-    return (
-      <Screen title={t('title')}>
-        <EmptyState icon={faLock} title={t('ownerOnly')} message={t('errors:forbidden')} />
-      </Screen>
-    );
+    return <OwnerOnlyScreen title={t('title')} heading={t('ownerOnly')} />;
   }
   if (file === null || file.error) {
     return <FileStep kind={kind} refusedFile={file} onKindChange={changeKind} onPickFile={pickFile} />;

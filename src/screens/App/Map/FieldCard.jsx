@@ -17,6 +17,7 @@ import { useIsOwner } from '@hooks/useMembership';
 import { useToday } from '@hooks/useNow';
 import { useOpenScreen } from '@hooks/useOpenScreen';
 import { useTable } from '@hooks/useRecords';
+import { joinDetails } from '@i18n/joinDetails';
 
 import { FieldCustomerCard } from './FieldCustomerCard';
 import { NewRecordButton } from './NewRecordButton';
@@ -84,7 +85,7 @@ export function FieldCard({ field, position, isCurrent, dismissButton }) {
               )}
             </Row>
             <AppText variant="secondary" numberOfLines={2}>
-              {[formatArea(field.areaHa), orderSummary].filter(Boolean).join(' · ')}
+              {joinDetails([formatArea(field.areaHa), orderSummary])}
             </AppText>
           </Column>
         </Row>

@@ -11,8 +11,10 @@ import { ListRow } from '@components/molecules/ListRow';
 import { useFormatters } from '@context/FormattersContext';
 import { findUnfinishedOrders } from '@domain/fieldUsage';
 import { useRecord, useTable } from '@hooks/useRecords';
+import { joinDetails } from '@i18n/joinDetails';
 
-import { APPEARANCE_TONES, useFieldAppearance } from './useFieldAppearance';
+import { useFieldAppearance } from './useFieldAppearance';
+import { STATUS_TONES } from '../shared/statusTones';
 
 /** distanceMeters is null while the position is unknown. */
 export function NearbyFieldRow({ field, distanceMeters, ...rowProps }) {
@@ -26,8 +28,8 @@ export function NearbyFieldRow({ field, distanceMeters, ...rowProps }) {
   return (
     <ListRow
       title={field.name}
-      subtitle={[customer?.name, formatArea(field.areaHa)].filter(Boolean).join(' · ')}
-      leading={<FieldThumbnail boundary={field.boundary} tone={APPEARANCE_TONES[getFieldAppearance(field)]} />}
+      subtitle={joinDetails([customer?.name, formatArea(field.areaHa)])}
+      leading={<FieldThumbnail boundary={field.boundary} tone={STATUS_TONES[getFieldAppearance(field)]} />}
       trailing={
         <Column gap="xs" align="flex-end">
           {distanceMeters !== null && (
@@ -41,7 +43,7 @@ export function NearbyFieldRow({ field, distanceMeters, ...rowProps }) {
           {taskTemplate && (
             <Pill
               label={taskTemplate.name}
-              tone={APPEARANCE_TONES[order.status]}
+              tone={STATUS_TONES[order.status]}
               style={{ alignSelf: 'flex-end', maxWidth: 96 }}
             />
           )}

@@ -8,6 +8,7 @@ import { ListRow } from '@components/molecules/ListRow';
 import { Section } from '@components/molecules/Section';
 import { Screen } from '@components/organisms/Screen';
 import { CREDITS } from '@data/credits';
+import { joinDetails } from '@i18n/joinDetails';
 import { sizes } from '@themes/layout';
 
 import { version } from '../../../../package.json';
@@ -29,7 +30,7 @@ export function AboutScreen() {
       </Card>
       <Section title={t('about.credits')}>
         {CREDITS.map(({ name, author, license }) => (
-          <ListRow key={name} title={name} subtitle={`${author} · ${license}`} />
+          <ListRow key={name} title={name} subtitle={joinDetails([author, license])} />
         ))}
       </Section>
     </Screen>

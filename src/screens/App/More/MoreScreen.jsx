@@ -15,6 +15,7 @@ import { useDetailRoute, useOpenScreen } from '@hooks/useOpenScreen';
 import { useCompany } from '@hooks/useRecords';
 import { useSession } from '@hooks/useSession';
 import { useSignOut } from '@hooks/useSignOut';
+import { joinDetails } from '@i18n/joinDetails';
 
 import { buildMenuSections } from './menuSections';
 import { SyncStatusRow } from './SyncStatusRow';
@@ -43,7 +44,7 @@ export function MoreScreen() {
       <Card>
         <ListRow
           title={membership.displayName}
-          subtitle={`${t(`roles.${membership.role}`)} · ${company.name}`}
+          subtitle={joinDetails([t(`roles.${membership.role}`), company.name])}
           leading={<Avatar name={membership.displayName} tone="primary" />}
         />
         {!isSampleMode && <SyncStatusRow />}

@@ -8,6 +8,7 @@ import { getOrderWorkEntries } from '@domain/orderRules';
 import { useIsOwner } from '@hooks/useMembership';
 import { useOpenScreen } from '@hooks/useOpenScreen';
 import { useRecords } from '@hooks/useRecords';
+import { joinDetails } from '@i18n/joinDetails';
 
 import { useAuthorName } from '../shared/useAuthorName';
 import { WorkEntryRow } from '../shared/WorkEntryRow';
@@ -37,7 +38,7 @@ export function OrderEntriesSection({ order }) {
         <WorkEntryRow
           key={workEntry.id}
           workEntry={workEntry}
-          title={`${formatRelativeDate(workEntry.date)} · ${getAuthorName(workEntry)}`}
+          title={joinDetails([formatRelativeDate(workEntry.date), getAuthorName(workEntry)])}
           onPress={() => openWorkEntry(workEntry)}
         />
       ))}

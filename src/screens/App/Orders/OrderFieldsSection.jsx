@@ -1,16 +1,17 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { useTranslation } from 'react-i18next';
 
-import { FieldThumbnail } from '@components/atoms/FieldThumbnail';
 import { Pill } from '@components/atoms/Pill';
 import { EmptyRow } from '@components/molecules/EmptyRow';
-import { ListRow } from '@components/molecules/ListRow';
 import { Section } from '@components/molecules/Section';
 import { useFormatters } from '@context/FormattersContext';
 import { calculateOrderProgress } from '@domain/orderTotals';
 import { sumAreas } from '@domain/workedArea';
 import { useOpenScreen } from '@hooks/useOpenScreen';
 import { useRecords } from '@hooks/useRecords';
+import { joinDetails } from '@i18n/joinDetails';
+
+import { FieldRow } from '../shared/FieldRow';
 
 export function OrderFieldsSection({ order }) {
   const { t } = useTranslation('orders');
@@ -27,16 +28,14 @@ export function OrderFieldsSection({ order }) {
   }
   const area = formatArea(sumAreas(fields));
   const title = workedAreaHa.eq(0)
-    ? `${t('fields')} · ${area}`
+    ? joinDetails([t('fields'), area])
     : t('detail.fieldsProgress', { workedArea: formatNumber(workedAreaHa, 2, 2), area });
   return (
     <Section title={title}>
       {fields.map((field) => (
-        <ListRow
+        <FieldRow
           key={field.id}
-          title={field.name}
-          subtitle={formatArea(field.areaHa)}
-          leading={<FieldThumbnail boundary={field.boundary} />}
+          field={field}
           trailing={workedFieldIds.has(field.id) && <Pill label={t('detail.worked')} icon={faCheck} tone="primary" />}
           onPress={() => openScreen('Map', { fieldId: field.id })}
         />

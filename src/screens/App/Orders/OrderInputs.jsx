@@ -8,6 +8,7 @@ import { findByIds } from '@domain/collections';
 import { hasFixedAttributes } from '@domain/orderRules';
 import { sumAreas } from '@domain/workedArea';
 import { useRecords } from '@hooks/useRecords';
+import { joinNames } from '@i18n/joinDetails';
 
 import { CustomerPicker } from '../shared/CustomerPicker';
 import { FieldPicker } from '../shared/FieldPicker';
@@ -51,7 +52,7 @@ export function OrderInputs({ form, order }) {
         Picker={FieldPicker}
         customerId={customerId}
         label={t('fields')}
-        text={fields.map((field) => field.name).join(', ')}
+        text={joinNames(fields)}
         placeholder={t(customerId ? 'optional' : 'form.customerFirst')}
         hint={fields.length > 0 && t('form.fieldsHint', { count: fields.length, area: formatArea(sumAreas(fields)) })}
         isReadOnly={!customerId}

@@ -9,6 +9,7 @@ import { calculateMarginPercent, getCountedWorkEntries } from '@domain/orderTota
 import { calculateCostsByCategory, calculateTotals } from '@domain/pricing';
 import { useCanViewCosts } from '@hooks/useMembership';
 import { useRecords } from '@hooks/useRecords';
+import { joinDetails } from '@i18n/joinDetails';
 
 import { CostSplit } from './CostSplit';
 import { styles } from './OrderTotalsPanel.styles';
@@ -27,8 +28,7 @@ export function OrderTotalsPanel({ order }) {
 
   function listCostFigures() {
     const marginPercent = calculateMarginPercent(totals);
-    const marginLabel =
-      marginPercent === null ? t('money.margin') : `${t('money.margin')} · ${formatPercent(marginPercent)}`;
+    const marginLabel = joinDetails([t('money.margin'), marginPercent !== null && formatPercent(marginPercent)]);
     return [
       { label: t('money.cost'), value: formatMoney(totals.cost) },
       {

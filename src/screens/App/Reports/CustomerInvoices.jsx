@@ -9,6 +9,7 @@ import { Divider } from '@components/atoms/Divider';
 import { AmountRow } from '@components/molecules/AmountRow';
 import { useFormatters } from '@context/FormattersContext';
 import { useOpenScreen } from '@hooks/useOpenScreen';
+import { joinDetails } from '@i18n/joinDetails';
 
 import { InvoiceRow } from './InvoiceRow';
 
@@ -25,7 +26,9 @@ export function CustomerInvoices({ row: { customer, invoices, amount }, onMarkIn
         amountText={formatMoney(amount)}
         leading={<Avatar name={customer.name} tone="primary" />}
       >
-        <AppText variant="secondary">{`${customer.town} · ${t('billing.orderCount', { count: invoices.length })}`}</AppText>
+        <AppText variant="secondary">
+          {joinDetails([customer.town, t('billing.orderCount', { count: invoices.length })])}
+        </AppText>
       </AmountRow>
       {invoices.map((invoice) => (
         <Fragment key={invoice.orderId}>

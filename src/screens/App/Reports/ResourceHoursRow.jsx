@@ -1,6 +1,5 @@
 import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { faChevronUp } from '@fortawesome/free-solid-svg-icons/faChevronUp';
-import { faTractor } from '@fortawesome/free-solid-svg-icons/faTractor';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@components/atoms/AppText';
@@ -12,6 +11,8 @@ import { Row } from '@components/atoms/Row';
 import { AmountRow } from '@components/molecules/AmountRow';
 import { useFormatters } from '@context/FormattersContext';
 
+import { MASTER_DATA_ICONS } from '../MasterData/masterDataIcons';
+
 export function ResourceHoursRow({ row: { resource, days, minutes }, kind, maxMinutes, isExpanded, onPress }) {
   const { t } = useTranslation('reports');
   const { formatDuration } = useFormatters();
@@ -21,7 +22,9 @@ export function ResourceHoursRow({ row: { resource, days, minutes }, kind, maxMi
     <AmountRow
       title={resource.name}
       amountText={formatDuration(minutes)}
-      leading={isStaff ? <Avatar name={resource.name} /> : <IconTile icon={faTractor} tone="neutral" />}
+      leading={
+        isStaff ? <Avatar name={resource.name} /> : <IconTile icon={MASTER_DATA_ICONS.machines} tone="neutral" />
+      }
       aria-expanded={isExpanded}
       onPress={onPress}
     >

@@ -5,6 +5,7 @@ import { findByIds } from '@domain/collections';
 import { createDateCell, createNumberCell } from '@domain/csv';
 import { AMOUNT_DECIMAL_PLACES } from '@domain/orderTotals';
 import { calculateInvoiceLines } from '@domain/reports/billingReport';
+import { joinNames } from '@i18n/joinDetails';
 
 // Each builder takes a report and `{ t, records, currency }`, and returns a header row followed by the data rows.
 
@@ -30,9 +31,7 @@ function buildInvoiceLineCells({ workEntry, priceLine, amount }, { t, records })
   const isTime = priceLine.unit === 'minute';
   return {
     date: createDateCell(workEntry.date),
-    fields: findByIds(records.fields, workEntry.fieldIds)
-      .map((field) => field.name)
-      .join(', '),
+    fields: joinNames(findByIds(records.fields, workEntry.fieldIds)),
     item: priceLine.record.name,
     quantity: isTime ? createHoursCell(priceLine.quantity) : createNumberCell(priceLine.quantity),
     unit: t(`common:units.${isTime ? 'hour' : priceLine.unit}`, { count: 1 }),

@@ -1,11 +1,9 @@
-import { faWheatAwn } from '@fortawesome/free-solid-svg-icons/faWheatAwn';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@components/atoms/AppText';
 import { Card } from '@components/atoms/Card';
 import { Column } from '@components/atoms/Column';
-import { FieldThumbnail } from '@components/atoms/FieldThumbnail';
 import { IconTile } from '@components/atoms/IconTile';
 import { ListRow } from '@components/molecules/ListRow';
 import { useFormatters } from '@context/FormattersContext';
@@ -14,13 +12,15 @@ import { calculateWorkEntryTotals, getPricingLookups } from '@domain/pricing';
 import { useRecords } from '@hooks/useRecords';
 
 import { styles, TWO_COLUMN_MAP_HEIGHT } from './ReviewSummary.styles';
+import { getMasterDataIcon } from '../MasterData/masterDataIcons';
+import { FieldRow } from '../shared/FieldRow';
 import { FieldsPreview } from '../shared/FieldsPreview';
 import { TotalsFigures } from '../shared/TotalsFigures';
 
 /** The totals of a work entry, and what its price breakdown does not show: fields, production and notes. */
 export function ReviewSummary({ workEntry, hasTwoColumns }) {
   const { t } = useTranslation('review');
-  const { formatArea, formatQuantity } = useFormatters();
+  const { formatQuantity } = useFormatters();
   const records = useRecords();
   const fields = findByIds(records.fields, workEntry.fieldIds);
   const productionLines = workEntry.quantityLines.filter((quantityLine) => quantityLine.kind === 'production');
@@ -30,19 +30,14 @@ export function ReviewSummary({ workEntry, hasTwoColumns }) {
       <Card style={hasTwoColumns && styles.column}>
         <TotalsFigures totals={calculateWorkEntryTotals(workEntry, getPricingLookups(records, workEntry))} />
         {fields.map((field) => (
-          <ListRow
-            key={field.id}
-            title={field.name}
-            subtitle={formatArea(field.areaHa)}
-            leading={<FieldThumbnail boundary={field.boundary} />}
-          />
+          <FieldRow key={field.id} field={field} />
         ))}
-        {productionLines.map(({ id, productId, quantity, unit }) => (
+        {productionLines.map(({ id, kind, productId, quantity, unit }) => (
           <ListRow
             key={id}
             title={records.products.get(productId)?.name}
             subtitle={formatQuantity(quantity, unit)}
-            leading={<IconTile icon={faWheatAwn} tone="neutral" />}
+            leading={<IconTile icon={getMasterDataIcon('products', { kind })} tone="neutral" />}
           />
         ))}
         {Boolean(workEntry.notes) && (

@@ -6,6 +6,7 @@ import { getFieldBounds, mergeBounds } from '@domain/bounds';
 import { findByIds } from '@domain/collections';
 import { getDetailBounds } from '@domain/mapFocus';
 import { useRecordsSelector } from '@hooks/useRecords';
+import { joinNames } from '@i18n/joinDetails';
 
 import { StaticMap } from './StaticMap';
 
@@ -22,7 +23,7 @@ export function FieldsPreview({ fieldIds, height }) {
   return (
     focusBounds && (
       <StaticMap
-        label={t('preview', { names: fields.map((field) => field.name).join(', ') })}
+        label={t('preview', { names: joinNames(fields) })}
         height={height}
         focusBounds={focusBounds}
         getFieldAppearance={getFieldAppearance}

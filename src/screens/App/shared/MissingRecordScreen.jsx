@@ -6,7 +6,7 @@ import { Button } from '@components/atoms/Button';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { Screen } from '@components/organisms/Screen';
 
-/** Stands in for a screen whose record was deleted while it was open. */
+/** Replaces a screen whose record was deleted while it was open. */
 export function MissingRecordScreen({ title }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Pill } from '@components/atoms/Pill';
 
-const STATUS_TONES = { open: 'info', in_progress: 'warning', done: 'primary', invoiced: 'neutral' };
+import { STATUS_TONES } from './statusTones';
 
 export function OrderStatusPill({ status, size }) {
   const { t } = useTranslation('orders');

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { Screen } from '@components/organisms/Screen';
 
-/** Stands in for an owner's screen that was open when the user lost that role. */
-export function OwnerOnlyScreen({ title }) {
-  const { t } = useTranslation('review');
+/** Replaces an owner's screen for a user without that role. */
+export function OwnerOnlyScreen({ title, heading, message }) {
+  const { t } = useTranslation();
   return (
     <Screen title={title}>
-      <EmptyState icon={faLock} title={t('ownerOnly')} message={t('errors:forbidden')} />
+      <EmptyState icon={faLock} title={heading ?? t('ownerOnly')} message={message ?? t('errors:forbidden')} />
     </Screen>
   );
 }
