@@ -1,6 +1,6 @@
 import { getDeviceSettings, subscribeToDeviceSettings, updateDeviceSettings } from './platform/deviceSettings';
 
-// About 11 m of latitude, so that a field's outline can be walked with the arrow buttons.
+// About 11 m of latitude, so that a field's boundary can be walked with the arrow buttons.
 const STEP_DEGREES = 0.0001;
 
 const form = document.querySelector('form');

@@ -4,7 +4,7 @@ import { getOrdersByCustomerId } from './recordIndexes';
 const UNFINISHED_STATUSES = ['in_progress', 'open'];
 const LATEST_DATE = '9999-12-31';
 
-function compareUrgency(first, second) {
+function comparePriority(first, second) {
   return (
     UNFINISHED_STATUSES.indexOf(first.status) - UNFINISHED_STATUSES.indexOf(second.status) ||
     compareStrings(first.plannedDate ?? LATEST_DATE, second.plannedDate ?? LATEST_DATE)
@@ -15,7 +15,7 @@ function compareUrgency(first, second) {
 export function findUnfinishedOrders(ordersById, field) {
   return (getOrdersByCustomerId(ordersById).get(field.customerId) ?? [])
     .filter((order) => UNFINISHED_STATUSES.includes(order.status) && order.fieldIds.includes(field.id))
-    .sort(compareUrgency);
+    .sort(comparePriority);
 }
 
 export function isFieldInUse({ orders, workEntries }, fieldId) {

@@ -6,14 +6,14 @@ import { getOrderWorkEntriesWithStatus, hasOrderParents } from './orderRules';
 import { getWorkEntriesByStatus } from './recordIndexes';
 import { findReviewWarnings } from './reviewWarnings';
 
-function sortNewestFirst(workEntries) {
+function sortByLatestUpdate(workEntries) {
   return workEntries.sort((first, second) => compareStrings(second.updatedAt, first.updatedAt));
 }
 
 /** Returns the work entries that await review, newest first, except those whose order has not arrived. */
 export const selectSubmittedWorkEntries = memoize((records) => {
   const workEntries = getWorkEntriesByStatus(records.workEntries).get('submitted') ?? [];
-  return sortNewestFirst(
+  return sortByLatestUpdate(
     workEntries.filter(
       ({ orderId }) => records.orders.has(orderId) && hasOrderParents(records, records.orders.get(orderId)),
     ),
@@ -22,7 +22,7 @@ export const selectSubmittedWorkEntries = memoize((records) => {
 
 /** Returns the accepted work entries whose order is not invoiced, newest first. */
 export const selectReopenableWorkEntries = memoize((records) =>
-  sortNewestFirst(
+  sortByLatestUpdate(
     selectUninvoicedOrders(records).flatMap((order) => getOrderWorkEntriesWithStatus(records, order.id, 'accepted')),
   ),
 );

@@ -2,15 +2,15 @@ import memoize from 'memoize-one';
 
 import { groupBy } from './collections';
 
-const STATUSES_BY_URGENCY = ['conflict', 'failed', 'pending'];
+const STATUSES_BY_PRIORITY = ['conflict', 'failed', 'pending'];
 
 /** Returns a Map from record id to that record's sync items, in queue order. */
 export const getSyncItemsByRecordId = memoize((syncItems) => groupBy(syncItems, (syncItem) => syncItem.recordId));
 
-/** Returns the most urgent status among the sync items of a record, or null if it has none. */
+/** Returns the status of highest priority among the sync items of a record, or null if it has none. */
 export function getRecordSyncState(syncItems, recordId) {
   const recordItems = getSyncItemsByRecordId(syncItems).get(recordId) ?? [];
-  return STATUSES_BY_URGENCY.find((status) => recordItems.some((syncItem) => syncItem.status === status)) ?? null;
+  return STATUSES_BY_PRIORITY.find((status) => recordItems.some((syncItem) => syncItem.status === status)) ?? null;
 }
 
 /** Returns `{ pending, failed, conflict }`. A record with several sync items counts once. */

@@ -1,4 +1,4 @@
-export const fontFamilies = {
+const fontFamilies = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',

@@ -9,13 +9,15 @@ import { AppText } from '../atoms/AppText';
 import { Row } from '../atoms/Row';
 import { Touchable } from '../atoms/Touchable';
 
+const MAX_BAR_HEIGHT = 72;
+
 /**
  * One bar per month, scaled to the largest value. With onSelect, a tap on a bar passes its monthNumber, or null if it
  * was selected already. Screen readers announce valueText.
  *
  * @param {{ months: { monthNumber: number, value: number, valueText: string }[] }} props
  */
-export function MonthlyBarChart({ months, height = 72, selectedMonthNumber = null, onSelect }) {
+export function MonthlyBarChart({ months, selectedMonthNumber = null, onSelect }) {
   const { formatMonth } = useFormatters();
   const styles = useStyles(createStyles);
   const maxValue = Math.max(...months.map(({ value }) => value));
@@ -37,9 +39,11 @@ export function MonthlyBarChart({ months, height = 72, selectedMonthNumber = nul
             style={styles.column}
             onPress={onPress}
           >
-            <View style={[styles.track, { height }]}>
+            <View style={[styles.track, { height: MAX_BAR_HEIGHT }]}>
               {hasValue ? (
-                <View style={[styles.bar, isDimmed && styles.dimmed, { height: (height * value) / maxValue }]} />
+                <View
+                  style={[styles.bar, isDimmed && styles.dimmed, { height: (MAX_BAR_HEIGHT * value) / maxValue }]}
+                />
               ) : (
                 <View style={styles.baseline} />
               )}

@@ -23,10 +23,11 @@ export function matchColumns(headers, keywordsByRole, isEligible = () => true) {
   const columns = {};
 
   function findColumn(role, candidateLists) {
-    const takenIndexes = Object.values(columns);
+    const assignedIndexes = Object.values(columns);
     const indexes = keywordsByRole[role].map((keyword) =>
       candidateLists.findIndex(
-        (candidates, index) => candidates.includes(keyword) && !takenIndexes.includes(index) && isEligible(role, index),
+        (candidates, index) =>
+          candidates.includes(keyword) && !assignedIndexes.includes(index) && isEligible(role, index),
       ),
     );
     return indexes.find((index) => index !== -1) ?? null;

@@ -34,7 +34,7 @@ function findHeaderIndex(rows) {
   return roleCounts.indexOf(Math.max(1, ...roleCounts));
 }
 
-function holdsCustomerNumbers(rows, columnIndex) {
+function containsCustomerNumbers(rows, columnIndex) {
   const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
   const numberRows = sampleRows.filter((row) => CUSTOMER_NUMBER_PATTERN.test(row.cells[columnIndex] ?? ''));
   return numberRows.length > sampleRows.length / 2;
@@ -44,7 +44,7 @@ function matchCustomerColumns(headers, rows) {
   const columns = matchColumns(
     headers,
     CUSTOMER_KEYWORDS,
-    (role, columnIndex) => role !== 'name' || !holdsCustomerNumbers(rows, columnIndex),
+    (role, columnIndex) => role !== 'name' || !containsCustomerNumbers(rows, columnIndex),
   );
   const keys = headers.map(buildTextKey);
   // Beside "Vorname", "Name" is the last name.

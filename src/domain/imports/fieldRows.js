@@ -14,8 +14,8 @@ function listReferencePositions(field) {
   return [getFieldPosition(field), { lat: south, lng: west }, { lat: north, lng: east }];
 }
 
-/** Two fields are the same land if their centroids and their bounds agree, whatever their names and customers. */
-function isSameLand(first, second) {
+/** Two fields have the same geometry if their centroids and their bounds agree, whatever their names and customers. */
+function hasSameGeometry(first, second) {
   const secondPositions = listReferencePositions(second);
   return listReferencePositions(first).every(
     (position, index) => calculateDistance(position, secondPositions[index]) <= SAME_FIELD_TOLERANCE_METERS,
@@ -26,12 +26,12 @@ function createFieldMatchFinder(fields) {
   const fieldsByIndex = new Map(fields.entries());
   return (field) =>
     findFieldsInBounds(fieldsByIndex, calculateCircleBounds(getFieldPosition(field), 0)).filter((candidate) =>
-      isSameLand(field, candidate),
+      hasSameGeometry(field, candidate),
     );
 }
 
 /** The parts of a multi-part field share a name. The returned function yields "Mill Field", then "Mill Field (2)". */
-function createNameNumberer() {
+function createNameDeduplicator() {
   const occurrenceCounts = new Map();
   return (name, customerText) => {
     const key = `${customerText}\n${name}`;
@@ -41,11 +41,11 @@ function createNameNumberer() {
   };
 }
 
-function buildSourceRows(source, defaultName, numberRepeatedName) {
+function buildSourceRows(source, defaultName, deduplicateName) {
   return source.rows.map((sourceRow) => {
     const customerText = readCell(sourceRow, source.columns.customer);
     const baseName = readCell(sourceRow, source.columns.name) || `${defaultName} ${sourceRow.rowNumber}`;
-    const name = numberRepeatedName(baseName, customerText);
+    const name = deduplicateName(baseName, customerText);
     const row = { ...createImportRow(source, sourceRow, { name, ...sourceRow.boundaryAttributes }), customerText };
     const errorCode = sourceRow.errorCode ?? (name.length > MAX_NAME_LENGTH ? 'longName' : null);
     return errorCode ? addNotice(row, 'invalid', errorCode) : row;
@@ -59,10 +59,10 @@ function buildSourceRows(source, defaultName, numberRepeatedName) {
  * @param {{ fieldsById: import('../tables').Records['fields'], defaultName: string }} context
  */
 export function buildFieldRows(sources, { fieldsById, defaultName }) {
-  const numberRepeatedName = createNameNumberer();
+  const deduplicateName = createNameDeduplicator();
   const rows = sources
     .filter((source) => source.isSelected)
-    .flatMap((source) => buildSourceRows(source, defaultName, numberRepeatedName));
+    .flatMap((source) => buildSourceRows(source, defaultName, deduplicateName));
   return markDuplicates(rows, [...fieldsById.values()], createFieldMatchFinder);
 }
 

@@ -20,8 +20,8 @@ export function createMapGesture({ camera, onMoveStart, onTap, onDoubleTap }) {
     .onStart(() => scheduleOnRN(onMoveStart))
     .onChange(({ changeX, changeY }) => camera.set(panCamera(camera.get(), changeX, changeY)))
     .onEnd(({ velocityX, velocityY }) => {
-      const restingCamera = panCamera(camera.get(), velocityX * FLING_SECONDS, velocityY * FLING_SECONDS);
-      camera.set(withTiming(restingCamera, CAMERA_TIMING));
+      const targetCamera = panCamera(camera.get(), velocityX * FLING_SECONDS, velocityY * FLING_SECONDS);
+      camera.set(withTiming(targetCamera, CAMERA_TIMING));
     });
 
   const pinch = Gesture.Pinch()

@@ -43,7 +43,7 @@ export function projectField(camera, field) {
   return { field, rings, sizeDp };
 }
 
-export function formatLine(points) {
+function formatLine(points) {
   return `M${points.map(({ x, y }) => `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`).join('L')}`;
 }
 

@@ -20,7 +20,7 @@ import { WorkspaceMap } from '../shared/WorkspaceMap';
 const MAP_HEIGHTS = { narrow: 170, wide: 240 };
 
 /** Swapped axes or a wrong UTM zone put a field at least this far from where it belongs. */
-const SUSPICIOUS_DISTANCE_METERS = 300_000;
+const WARNING_DISTANCE_METERS = 300_000;
 
 /** Borrows the map's customer status colours, so that a field is amber wherever its thumbnail is. */
 const UNSELECTED_APPEARANCES = { ready: 'idle', unassigned: 'in_progress', duplicate: 'archived' };
@@ -72,7 +72,7 @@ export function FieldPreviewMap({ rowGroups }) {
           ]}
         />
       </Card>
-      {distanceMeters > SUSPICIOUS_DISTANCE_METERS && (
+      {distanceMeters > WARNING_DISTANCE_METERS && (
         <Notice
           tone="warning"
           title={t('fields.distantTitle', { distance: formatDistance(distanceMeters) })}

@@ -18,8 +18,10 @@ export function PreviewList({ rowGroups, deselectedRowIds, renderRow, onDeselect
   const { formatNumber } = useFormatters();
   const translateCount = useCountText();
   const [chosenFilter, setChosenFilter] = useState('all');
-  const usefulFilters = PARTIAL_FILTERS.filter((name) => ![0, rowGroups.all.length].includes(rowGroups[name].length));
-  const filter = usefulFilters.includes(chosenFilter) ? chosenFilter : 'all';
+  const availableFilters = PARTIAL_FILTERS.filter(
+    (name) => rowGroups[name].length > 0 && rowGroups[name].length < rowGroups.all.length,
+  );
+  const filter = availableFilters.includes(chosenFilter) ? chosenFilter : 'all';
   const rows = rowGroups[filter];
   const readyRows = rows.filter((row) => row.status === 'ready');
   const checkedCount = readyRows.filter((row) => !deselectedRowIds.has(row.id)).length;
@@ -54,9 +56,9 @@ export function PreviewList({ rowGroups, deselectedRowIds, renderRow, onDeselect
       header={
         <>
           {children}
-          {usefulFilters.length > 0 && (
+          {availableFilters.length > 0 && (
             <Row isWrapping>
-              {['all', ...usefulFilters].map((name) => (
+              {['all', ...availableFilters].map((name) => (
                 <Chip
                   key={name}
                   label={t(`preview.filters.${name}`)}

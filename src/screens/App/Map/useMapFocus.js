@@ -14,9 +14,9 @@ function getFollowBounds({ fields, position, workspacePosition, radiusMeters }, 
 }
 
 /** The map follows the position, close up or with the whole radius, until it is fixed on some bounds. */
-export function useMapFocus(surroundings) {
+export function useMapFocus(focusContext) {
   const [{ fixedBounds, isRadiusShown }, setFocus] = useState({});
-  const { west, south, east, north } = getFollowBounds(surroundings, isRadiusShown);
+  const { west, south, east, north } = getFollowBounds(focusContext, isRadiusShown);
 
   // The camera moves on a change of identity, so equal bounds must keep theirs.
   const followBounds = useMemo(

@@ -49,7 +49,7 @@ export function OrderFilterBar({ orders, filter, onChange }) {
       </ChipBar>
       {isPickerOpen && (
         <CustomerPicker
-          hasArchived
+          shouldIncludeArchived
           title={t('customer')}
           value={null}
           onChange={setCustomerId}

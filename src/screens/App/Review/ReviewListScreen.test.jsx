@@ -8,15 +8,15 @@ import { buildReviewWorkspace, buildSubmittedEntry } from '@tests/support/review
 import { pressText } from '@tests/support/userEvents';
 
 const AREA_WARNING = /5.00 ha recorded is 25 % more than the field's 4.00 ha/;
-const cleanEntry = buildSubmittedEntry({ updatedAt: '2026-07-14T12:00:00Z' });
+const entryWithoutWarnings = buildSubmittedEntry({ updatedAt: '2026-07-14T12:00:00Z' });
 const oversizedEntry = buildSubmittedEntry({ fieldIds: [millField.id], areaHa: '5' });
-const records = buildReviewWorkspace({ workEntries: [cleanEntry, oversizedEntry] });
+const records = buildReviewWorkspace({ workEntries: [entryWithoutWarnings, oversizedEntry] });
 
 async function openInbox() {
   const { server } = await renderApp({ records, membership: owner });
   await openTab('Orders');
   await pressText('2 entries to review');
-  return { listStatuses: () => [cleanEntry, oversizedEntry].map(({ id }) => server.getRecord(id).status) };
+  return { listStatuses: () => [entryWithoutWarnings, oversizedEntry].map(({ id }) => server.getRecord(id).status) };
 }
 
 test('accepts only the entries without warnings', async () => {

@@ -5,9 +5,9 @@ import { FieldThumbnail } from '@components/atoms/FieldThumbnail';
 import { useDifferenceTexts } from './useDifferenceTexts';
 import { Photo } from '../Photos/Photo';
 
-const OUTLINE_SIZE = 104;
+const BOUNDARY_SIZE = 104;
 
-/** One side of a difference. Outlines and photos are shown as pictures. */
+/** One side of a difference. Boundaries and photos are shown as pictures. */
 export function DifferenceValue({ table, difference, side }) {
   const { formatValue } = useDifferenceTexts(table);
   const value = difference[side];
@@ -18,7 +18,7 @@ export function DifferenceValue({ table, difference, side }) {
   return (
     <Column gap="sm">
       {difference.unitName === 'boundary' && (
-        <FieldThumbnail boundary={value.boundary} tone={side === 'mine' ? 'primary' : 'info'} size={OUTLINE_SIZE} />
+        <FieldThumbnail boundary={value.boundary} tone={side === 'mine' ? 'primary' : 'info'} size={BOUNDARY_SIZE} />
       )}
       <AppText>{formatValue(difference, side)}</AppText>
     </Column>

@@ -17,7 +17,7 @@ function findRecordName(records, recordId) {
 }
 
 /** Returns a formatter `(value, values) => text` for each merge unit that is not plain text, a flag or a reference. */
-function useUnitFormatters(table, records) {
+function useMergeUnitFormatters(table, records) {
   const { t } = useTranslation('sync');
   const { formatArea, formatFullDate, formatMonth, formatPrice, formatQuantity, formatUnit } = useFormatters();
   const { formatSpan, formatPause } = useTimeLineTexts();
@@ -64,7 +64,7 @@ function useUnitFormatters(table, records) {
 export function useDifferenceTexts(table) {
   const { t } = useTranslation('sync');
   const records = useRecords();
-  const unitFormatters = useUnitFormatters(table, records);
+  const mergeUnitFormatters = useMergeUnitFormatters(table, records);
 
   function formatLabel({ listName, unitName, mine, theirs }) {
     const line = listName && (mine ?? theirs);
@@ -72,10 +72,10 @@ export function useDifferenceTexts(table) {
     return joinDetails([t(`attributes.${unitName ?? WHOLE_ELEMENT_UNITS[listName]}`), lineName]);
   }
 
-  function formatUnit(unitName, values) {
+  function formatMergeUnit(unitName, values) {
     const value = values[unitName];
-    if (unitName in unitFormatters) {
-      return unitFormatters[unitName](value, values);
+    if (unitName in mergeUnitFormatters) {
+      return mergeUnitFormatters[unitName](value, values);
     }
     if (REFERENCE_PATTERN.test(unitName)) {
       return joinDetails([value].flat().map((recordId) => findRecordName(records, recordId)));
@@ -91,7 +91,7 @@ export function useDifferenceTexts(table) {
       return t('values.absent');
     }
     const isCleared = unitName !== null && attributeNames.every((name) => (values[name] ?? null) === null);
-    return (!isCleared && formatUnit(unitName ?? WHOLE_ELEMENT_UNITS[listName], values)) || t('values.empty');
+    return (!isCleared && formatMergeUnit(unitName ?? WHOLE_ELEMENT_UNITS[listName], values)) || t('values.empty');
   }
 
   return { formatLabel, formatValue };

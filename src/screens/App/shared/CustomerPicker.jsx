@@ -10,8 +10,8 @@ import { sortByName } from '@domain/collections';
 import { useIsOwner } from '@hooks/useMembership';
 import { useTable } from '@hooks/useRecords';
 
-/** A PickerSheet of the customers that are not archived, or with hasArchived of all. */
-export function CustomerPicker({ hasArchived = false, ...pickerProps }) {
+/** A PickerSheet of the customers that are not archived, or with shouldIncludeArchived of all. */
+export function CustomerPicker({ shouldIncludeArchived = false, ...pickerProps }) {
   const { t } = useTranslation();
   const { locale } = useFormatters();
   const isOwner = useIsOwner();
@@ -19,9 +19,9 @@ export function CustomerPicker({ hasArchived = false, ...pickerProps }) {
   const options = useMemo(
     () =>
       sortByName(customers.values(), locale)
-        .filter((customer) => hasArchived || !customer.archived)
+        .filter((customer) => shouldIncludeArchived || !customer.archived)
         .map(({ id, name, town }) => ({ id, title: name, subtitle: town, leading: <Avatar name={name} /> })),
-    [customers, hasArchived, locale],
+    [customers, shouldIncludeArchived, locale],
   );
   const message = t(isOwner ? 'pickers.noCustomersOwner' : 'pickers.noCustomersWorker');
 
