@@ -1,29 +1,51 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildCustomer, SQUARE_CORNERS } from '../support/factories';
 import { buildPinField } from '../support/fieldGeometry';
 import { tapMap } from '../support/mapDriver';
 import { makeMapReady } from '../support/phone/phoneControls';
 import { openTab, renderApp } from '../support/renderApp';
+import { pressText, typeText } from '../support/userEvents';
 
-test('a square of 100 m by 100 m drawn on the map shows an area of 1.00 ha', async () => {
+async function drawSquare() {
   const customer = buildCustomer();
   const existingField = buildPinField({ customerId: customer.id, east: 200, areaHa: '3.50' });
-  const { server } = await renderApp({ records: { customers: [customer], fields: [existingField] } });
+  const app = await renderApp({ records: { customers: [customer], fields: [existingField] } });
   await openTab('Customers');
-  await fireEventAsync.press(await screen.findByText(customer.name));
-  await fireEventAsync.press(await screen.findByText('Add field'));
-  await fireEventAsync.changeText(await screen.findByLabelText('Name'), 'Square Field');
-  await fireEventAsync.press(screen.getByText('Draw on the map'));
+  await pressText(customer.name);
+  await pressText('Add field');
+  await typeText('Name', 'Square Field');
+  await pressText('Draw on the map');
   await makeMapReady();
-
   await tapMap(...SQUARE_CORNERS);
-  expect(screen.getByText('1.00 ha')).toBeOnTheScreen();
+  return app;
+}
 
-  await fireEventAsync.press(screen.getByText('Done'));
-  await fireEventAsync.press(screen.getByText('Save field'));
+async function saveField() {
+  await pressText('Done');
+  await pressText('Save field');
+}
+
+test('a square of 100 m by 100 m drawn on the map shows an area of 1.00 ha', async () => {
+  await drawSquare();
+
+  expect(screen.getByText('1.00 ha')).toBeOnTheScreen();
+});
+
+test("the saved square has that area in its customer's field list", async () => {
+  await drawSquare();
+
+  await saveField();
+
   expect(await screen.findByText('Square Field')).toBeOnTheScreen();
   expect(screen.getByText('1.00 ha')).toBeOnTheScreen();
+});
+
+test('the saved square reaches the server with its computed area', async () => {
+  const { server } = await drawSquare();
+
+  await saveField();
+
   await waitFor(() =>
     expect(server.listRecords('fields')).toContainEqual(
       expect.objectContaining({ areaHa: '1.00', areaSource: 'computed' }),

@@ -1,7 +1,8 @@
-import { fireEventAsync, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { getPolygonAppearance, tapField } from '../support/mapDriver';
 import { customer, longMeadow, millField, renderLoadedMap } from '../support/mapWorkspace';
+import { pressText } from '../support/userEvents';
 
 test('only the field that the device stands in is highlighted', async () => {
   await renderLoadedMap();
@@ -11,7 +12,7 @@ test('only the field that the device stands in is highlighted', async () => {
 
 test("tapping the highlighted field opens its customer's card", async () => {
   await renderLoadedMap();
-  await fireEventAsync.press(screen.getByText('Nearby fields'));
+  await pressText('Nearby fields');
   expect(screen.queryByTestId('field-card')).toBeNull();
 
   await tapField(longMeadow);

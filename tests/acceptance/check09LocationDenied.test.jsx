@@ -1,9 +1,10 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildCompany } from '../support/factories';
 import { getGoogleMap } from '../support/mapDriver';
 import { renderLoadedMap } from '../support/mapWorkspace';
 import { phone } from '../support/phone/phoneState';
+import { pressText } from '../support/userEvents';
 
 beforeEach(() =>
   renderLoadedMap({
@@ -26,7 +27,7 @@ test('the radius filter is disabled', () => {
 test('a prompt explains why and leads to the settings', async () => {
   expect(await screen.findByText('Distances and the radius need your location.')).toBeOnTheScreen();
 
-  await fireEventAsync.press(screen.getByText('Turn on location'));
+  await pressText('Turn on location');
 
   expect(phone.openedUrls).toEqual(['app-settings:']);
 });

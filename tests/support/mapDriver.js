@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
 
 import { convertToPosition } from '@domain/geometry';
 import { convertPositionToCoordinate } from '@platform/googleMap/coordinates';
@@ -12,6 +12,10 @@ function buildMapEvent(vertex) {
 
 export function getGoogleMap() {
   return screen.getAllByTestId('google-map').at(-1);
+}
+
+export function getFieldCard() {
+  return within(screen.getByTestId('field-card'));
 }
 
 export function getFieldPolygon(field) {

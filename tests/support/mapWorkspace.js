@@ -6,8 +6,8 @@ import { renderApp } from './renderApp';
 const driver = buildStaff();
 
 export const customer = buildCustomer({ name: 'Hof Birkenweg', phone: '0171 3920011' });
-export const neighbor = buildCustomer({ name: 'Agrar Eichenfeld' });
-export const baling = buildTaskTemplate({ name: 'Baling' });
+const neighbor = buildCustomer({ name: 'Agrar Eichenfeld' });
+const baling = buildTaskTemplate({ name: 'Baling' });
 export const mowing = buildTaskTemplate({ name: 'Mowing' });
 export const longMeadow = buildSquareField({ name: 'Long Meadow', customerId: customer.id });
 export const millField = buildSquareField({ name: 'Mill Field', customerId: neighbor.id, east: 250 });

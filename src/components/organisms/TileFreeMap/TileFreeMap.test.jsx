@@ -3,6 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { IN_LONG_MEADOW, longMeadow, renderMapWorkspace } from '@tests/support/mapWorkspace';
 import { navigateTo } from '@tests/support/renderApp';
+import { pressLabel, pressText } from '@tests/support/userEvents';
 
 function layOutMap() {
   return fireEventAsync(screen.getByTestId('tile-free-map'), 'layout', {
@@ -66,15 +67,15 @@ test('a double tap zooms in until names fit', async () => {
 });
 
 test('the zoom-out button changes the scale', async () => {
-  await fireEventAsync.press(screen.getByLabelText('Zoom out'));
-  await fireEventAsync.press(screen.getByLabelText('Zoom out'));
+  await pressLabel('Zoom out');
+  await pressLabel('Zoom out');
 
   expect(await findPlanText('500 m')).toBeOnTheScreen();
 });
 
 test('dragging a midpoint handle adds a vertex', async () => {
   await navigateTo('FieldEdit', { fieldId: longMeadow.id });
-  await fireEventAsync.press(screen.getByText('Edit outline'));
+  await pressText('Edit outline');
   await layOutMap();
 
   await sendGesture(

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { convertToVertex } from '@domain/geometry';
 import { confirmQuestion } from '@tests/support/confirmQuestion';
@@ -9,10 +9,10 @@ import { buildLongMeadowOrder, customer, longMeadow, renderMapWorkspace } from '
 import { makeMapReady, setPosition } from '@tests/support/phone/phoneControls';
 import { phone } from '@tests/support/phone/phoneState';
 import { navigateTo } from '@tests/support/renderApp';
+import { pressLabel, pressText, typeText } from '@tests/support/userEvents';
 
 const [A, B, C, D] = SQUARE_CORNERS;
 const NORTH_OF_C = convertToVertex(buildPosition(100, 200));
-const { changeText, press } = fireEventAsync;
 
 async function openForm({ field, ...options } = {}) {
   const app = await renderMapWorkspace(options);
@@ -22,13 +22,13 @@ async function openForm({ field, ...options } = {}) {
 
 async function openMap(buttonText, options) {
   const app = await openForm(options);
-  await press(screen.getByText(buttonText));
+  await pressText(buttonText);
   await makeMapReady();
   return app;
 }
 
 async function saveAndExpectField(server, expectedAttributes) {
-  await press(screen.getByText('Save field'));
+  await pressText('Save field');
   await waitFor(() => expect(server.listRecords('fields')).toContainEqual(expect.objectContaining(expectedAttributes)));
 }
 
@@ -61,7 +61,7 @@ describe('drawing', () => {
   test('undoes the last tap', async () => {
     await tapMap(D, C, B, A);
 
-    await press(screen.getByLabelText('Undo'));
+    await pressLabel('Undo');
 
     expect(screen.getByText('0.50 ha')).toBeOnTheScreen();
   });
@@ -69,7 +69,7 @@ describe('drawing', () => {
   test('keeps an unfinished boundary when going back to the form', async () => {
     await tapMap(A, B);
 
-    await press(screen.getByLabelText('Back'));
+    await pressLabel('Back');
 
     expect(screen.getByText('2 corners')).toBeOnTheScreen();
     expect(screen.getByText('An outline needs at least three corners.')).toBeOnTheScreen();
@@ -77,9 +77,9 @@ describe('drawing', () => {
 
   test('asks before a drawn boundary is discarded', async () => {
     await tapMap(A, B, C);
-    await press(screen.getByText('Done'));
+    await pressText('Done');
 
-    await press(screen.getByLabelText('Back'));
+    await pressLabel('Back');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -109,16 +109,16 @@ describe('adjusting a stored boundary', () => {
   test('removes the selected vertex', async () => {
     await sendMarkerEvent('vertex-1', 'press', B);
 
-    await press(screen.getByText('Remove'));
+    await pressText('Remove');
 
     expect(screen.getByText('3 corners')).toBeOnTheScreen();
   });
 
   test('undoes Clear', async () => {
-    await press(screen.getByText('Clear'));
+    await pressText('Clear');
     expect(screen.queryByTestId('draft-polygon')).toBeNull();
 
-    await press(screen.getByLabelText('Undo'));
+    await pressLabel('Undo');
 
     expect(screen.getByText('1.00 ha')).toBeOnTheScreen();
   });
@@ -149,7 +149,7 @@ describe('walking', () => {
     await openMap('Walk the edge', { phoneState });
     expect(phone.keepAwakeTags.size).toBe(1);
 
-    await press(screen.getByText('Stop walking'));
+    await pressText('Stop walking');
 
     expect(phone.keepAwakeTags.size).toBe(0);
   });
@@ -168,7 +168,7 @@ describe('saving', () => {
     const { server } = await openMap('Edit outline', { field, records: { fields: [field] } });
 
     await sendMarkerEvent('vertex-2', 'dragEnd', NORTH_OF_C);
-    await press(screen.getByText('Done'));
+    await pressText('Done');
 
     await saveAndExpectField(server, {
       areaHa: '1.25',
@@ -179,7 +179,7 @@ describe('saving', () => {
   test('stores a manual area in place of the computed one', async () => {
     const { server } = await openForm({ field: longMeadow });
 
-    await changeText(screen.getByLabelText('Area entered by hand'), '0,95');
+    await typeText('Area entered by hand', '0,95');
 
     await saveAndExpectField(server, { areaHa: '0.95', areaSource: 'manual', boundary: longMeadow.boundary });
   });
@@ -187,10 +187,10 @@ describe('saving', () => {
   test('stores a pin and a manual area without a boundary', async () => {
     const { server } = await openMap('Set on the map');
     await tapMap([10.01, 52.02]);
-    await press(screen.getByText('Use this pin'));
+    await pressText('Use this pin');
 
-    await changeText(screen.getByLabelText('Name'), 'Paddock');
-    await changeText(screen.getByLabelText('Area'), '2.25');
+    await typeText('Name', 'Paddock');
+    await typeText('Area', '2.25');
 
     await saveAndExpectField(server, { boundary: null, areaHa: '2.25', centroidLat: 52.02, centroidLng: 10.01 });
   });
@@ -198,7 +198,7 @@ describe('saving', () => {
   test('names the missing pin and area', async () => {
     await openForm();
 
-    await press(screen.getByText('Save field'));
+    await pressText('Save field');
 
     expect(await screen.findByText('Draw an outline or set a pin.')).toBeOnTheScreen();
     expect(screen.getByText('Without an outline, enter the area.')).toBeOnTheScreen();
@@ -208,9 +208,9 @@ describe('saving', () => {
 describe('deleting', () => {
   test('removes an unused field and leaves the edited form', async () => {
     await openForm({ field: longMeadow });
-    await changeText(screen.getByLabelText('Name'), 'Unsaved name');
+    await typeText('Name', 'Unsaved name');
 
-    await press(screen.getByText('Delete field'));
+    await pressText('Delete field');
     await confirmQuestion();
 
     expect(await screen.findByText('1 field within 2 km')).toBeOnTheScreen();

@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildSheet } from '@tests/support/importFactories';
 import { renderImportPreview } from '@tests/support/importScreen';
-import { phone } from '@tests/support/phone/phoneState';
-import { pressText } from '@tests/support/userEvents';
+import { spyOnStorageWrites } from '@tests/support/phone/storageSpies';
+import { pressLabel, pressText } from '@tests/support/userEvents';
 
 const LINES = ['Name;Town;Postcode', 'Hof Birkenweg;Dresden;01067', 'Gut Erlenbach;Oberau', 'Total'];
 
@@ -16,9 +16,7 @@ function waitForServerCustomers(server, expectedCustomers) {
 }
 
 function mockNextStorageWrite(implementation) {
-  for (const storage of phone.storagesByName.values()) {
-    jest.spyOn(storage, 'setMany').mockImplementationOnce(implementation);
-  }
+  spyOnStorageWrites().forEach((spy) => spy.mockImplementationOnce(implementation));
 }
 
 test('sends the valid rows to the server', async () => {
@@ -116,7 +114,7 @@ test('asks before Back discards changed choices', async () => {
   await renderPreview(buildSheet(LINES));
   await pressText('Hof Birkenweg');
 
-  fireEvent.press(screen.getByLabelText('Back'));
+  await pressLabel('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -1,9 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildCompany, buildCustomer } from '@tests/support/factories';
 import { buildLayer } from '@tests/support/importFactories';
 import { renderImportPreview } from '@tests/support/importScreen';
-import { pressText } from '@tests/support/userEvents';
+import { pressLabel, pressText } from '@tests/support/userEvents';
 
 const farm = buildCustomer({ name: 'Hof Birkenweg' });
 const estate = buildCustomer({ name: 'Gut Erlenbach' });
@@ -57,17 +57,22 @@ test('a customer chosen for an unknown name applies to all of its fields', async
   expect(screen.getByText('Import 2 fields')).toBeOnTheScreen();
 });
 
-test('reports an invalid outline and offers the rest', async () => {
+test('reports an invalid boundary', async () => {
   await renderPreview([{ error: { code: 'invalid_topology' } }, buildFeature('Long Meadow', farm.name)]);
 
   expect(screen.getByText('The outline crosses or touches itself.')).toBeOnTheScreen();
+});
+
+test('offers the valid fields of a file with an invalid boundary', async () => {
+  await renderPreview([{ error: { code: 'invalid_topology' } }, buildFeature('Long Meadow', farm.name)]);
+
   expect(screen.getByText('Import 1 field')).toBeEnabled();
 });
 
 test('the total area follows the selection', async () => {
   await renderPreview([buildFeature('Long Meadow', farm.name), buildFeature('Mill Field', farm.name)]);
 
-  fireEvent.press(screen.getByLabelText('Mill Field'));
+  await pressLabel('Mill Field');
 
   expect(await screen.findByLabelText('Area: 1.00 ha')).toBeOnTheScreen();
 });

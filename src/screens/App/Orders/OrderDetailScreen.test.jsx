@@ -19,10 +19,10 @@ const timedEntry = buildAcceptedEntry({
 });
 
 async function openOrder({ membership = owner, ...overrides }) {
-  const { server } = await renderApp({ records: buildReviewWorkspace(overrides), membership });
+  const app = await renderApp({ records: buildReviewWorkspace(overrides), membership });
   await openTab('Orders');
   await navigateTo('OrderDetail', { orderId: mowingOrder.id });
-  return server;
+  return app;
 }
 
 test('splits the cost for an owner', async () => {
@@ -48,7 +48,7 @@ test('offers a worker no owner action on a done order', async () => {
 });
 
 test('lets a worker start an order and mark it done', async () => {
-  const server = await openOrder({ membership: worker, orderStatus: 'open' });
+  const { server } = await openOrder({ membership: worker, orderStatus: 'open' });
 
   await pressText('Start order');
   await waitForDoubleTapInterval();
@@ -59,7 +59,7 @@ test('lets a worker start an order and mark it done', async () => {
 });
 
 test('a double tap on Start does not mark the order done', async () => {
-  const server = await openOrder({ orderStatus: 'open' });
+  const { server } = await openOrder({ orderStatus: 'open' });
 
   await doubleTapText('Start order', 'Mark as done');
 
@@ -68,7 +68,7 @@ test('a double tap on Start does not mark the order done', async () => {
 });
 
 test('marks a done order invoiced after naming its amount', async () => {
-  const server = await openOrder({ orderStatus: 'done', workEntries: [timedEntry] });
+  const { server } = await openOrder({ orderStatus: 'done', workEntries: [timedEntry] });
 
   await pressText('Mark invoiced');
   await screen.findByText('Mark €100.00 as invoiced?');
@@ -95,7 +95,7 @@ test('offers invoicing once the submitted entry is reviewed', async () => {
 });
 
 test('steps an order back', async () => {
-  const server = await openOrder({ orderStatus: 'done' });
+  const { server } = await openOrder({ orderStatus: 'done' });
 
   await pressText('Set back to “In progress”');
 
@@ -112,7 +112,7 @@ test('returns to the list after deleting an open order', async () => {
 });
 
 test('says so when another device deletes the order', async () => {
-  const server = await openOrder({ orderStatus: 'open' });
+  const { server } = await openOrder({ orderStatus: 'open' });
 
   server.deleteRecord('orders', mowingOrder.id);
 

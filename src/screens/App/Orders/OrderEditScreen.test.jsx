@@ -7,10 +7,10 @@ import { buildAcceptedEntry, buildReviewWorkspace, mowing, mowingOrder } from '@
 import { pressLabel, pressText, typeText } from '@tests/support/userEvents';
 
 async function openOrderForm(params, overrides) {
-  const { server } = await renderApp({ records: buildReviewWorkspace(overrides), membership: owner });
+  const app = await renderApp({ records: buildReviewWorkspace(overrides), membership: owner });
   await openTab('Orders');
   await navigateTo('OrderEdit', params);
-  return server;
+  return app;
 }
 
 test('names each missing input', async () => {
@@ -23,7 +23,7 @@ test('names each missing input', async () => {
 });
 
 test('creates an order for the customer of the route', async () => {
-  const server = await openOrderForm({ customerId: customer.id }, { orders: [] });
+  const { server } = await openOrderForm({ customerId: customer.id }, { orders: [] });
   await pressLabel('Task: Choose');
   await pressText('Mowing');
   await pressLabel('Fields: Optional');
@@ -41,7 +41,7 @@ test('creates an order for the customer of the route', async () => {
 });
 
 test('saves changed notes', async () => {
-  const server = await openOrderForm({ orderId: mowingOrder.id });
+  const { server } = await openOrderForm({ orderId: mowingOrder.id });
   await typeText('Notes for the driver', 'Use the north gate');
 
   await pressText('Save');
