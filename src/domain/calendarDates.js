@@ -12,6 +12,10 @@ export function parseCalendarDate(calendarDate) {
   return parseISO(calendarDate);
 }
 
+export function getYearAndMonth(calendarDate) {
+  return calendarDate.slice(0, 'YYYY-MM'.length);
+}
+
 export function addCalendarDays(calendarDate, dayCount) {
   return toCalendarDate(addDays(parseCalendarDate(calendarDate), dayCount));
 }

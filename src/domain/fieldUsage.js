@@ -1,12 +1,13 @@
 import { compareStrings } from './collections';
+import { isUnfinished } from './orderRules';
 import { getOrdersByCustomerId } from './recordIndexes';
 
-const UNFINISHED_STATUSES = ['in_progress', 'open'];
+const STATUSES_BY_PRIORITY = ['in_progress', 'open'];
 const LATEST_DATE = '9999-12-31';
 
 function comparePriority(first, second) {
   return (
-    UNFINISHED_STATUSES.indexOf(first.status) - UNFINISHED_STATUSES.indexOf(second.status) ||
+    STATUSES_BY_PRIORITY.indexOf(first.status) - STATUSES_BY_PRIORITY.indexOf(second.status) ||
     compareStrings(first.plannedDate ?? LATEST_DATE, second.plannedDate ?? LATEST_DATE)
   );
 }
@@ -14,7 +15,7 @@ function comparePriority(first, second) {
 /** Returns the unfinished orders that include field: those in progress first, then by planned date. */
 export function findUnfinishedOrders(ordersById, field) {
   return (getOrdersByCustomerId(ordersById).get(field.customerId) ?? [])
-    .filter((order) => UNFINISHED_STATUSES.includes(order.status) && order.fieldIds.includes(field.id))
+    .filter((order) => isUnfinished(order) && order.fieldIds.includes(field.id))
     .sort(comparePriority);
 }
 

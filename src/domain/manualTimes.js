@@ -84,7 +84,7 @@ function haveSameSpan(first, second) {
  * Lists the lines that can take the same times as editedLine: those that ran together with it or, if editedLine is new
  * and so has no id, new lines for the default resources that have none.
  */
-export function listCompanionLines(records, workEntry, editedLine) {
+export function listRelatedLines(records, workEntry, editedLine) {
   const { timeLines } = workEntry;
   const lines = editedLine.id
     ? timeLines.filter((line) => haveSameSpan(line, editedLine))

@@ -5,7 +5,7 @@ import { buildLocalTime, buildTimeLineBetween } from '@tests/support/timeLineFac
 import {
   getChangedTimes,
   getTimes,
-  listCompanionLines,
+  listRelatedLines,
   moveEndToNextDay,
   setClockTime,
   setDay,
@@ -77,10 +77,10 @@ test('getChangedTimes of an open timer holds only the changed start', () => {
 test.each([
   ['08:00:40', 1],
   ['08:01', 0],
-])('listCompanionLines of a line from 08:00, beside one from %s, has length %d', (startTime, expected) => {
+])('listRelatedLines of a line from 08:00, beside one from %s, has length %d', (startTime, expected) => {
   const driverLine = buildTimeLineBetween('08:00', '12:00', { resourceId: driver.id });
   const balerLine = buildTimeLineBetween(startTime, '12:00', { kind: 'machine', resourceId: baler.id });
   const workEntry = buildWorkerEntry({ timeLines: [driverLine, balerLine] });
 
-  expect(listCompanionLines(buildRecords(buildRecordingWorkspace()), workEntry, driverLine)).toHaveLength(expected);
+  expect(listRelatedLines(buildRecords(buildRecordingWorkspace()), workEntry, driverLine)).toHaveLength(expected);
 });

@@ -10,6 +10,10 @@ export function hasReachedStatus(order, targetStatus) {
   return ORDER_STATUSES.indexOf(order.status) >= ORDER_STATUSES.indexOf(targetStatus);
 }
 
+export function isUnfinished(order) {
+  return !hasReachedStatus(order, 'done');
+}
+
 /** Returns the status to which membership may advance order, or null. */
 export function getNextStatus(order, membership) {
   const nextStatus = ORDER_STATUSES[ORDER_STATUSES.indexOf(order.status) + 1] ?? null;

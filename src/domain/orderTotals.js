@@ -2,6 +2,7 @@ import { findByIds } from './collections';
 import { getOrderWorkEntries } from './orderRules';
 import { calculateTotals } from './pricing';
 import { sumAreas } from './workedArea';
+import { isCounted } from './workEntryState';
 
 export const AMOUNT_DECIMAL_PLACES = 2;
 
@@ -12,7 +13,7 @@ export function roundAmount(amount) {
 
 /** Returns the work entries that count towards an order: all but drafts. */
 export function getCountedWorkEntries(records, order) {
-  return getOrderWorkEntries(records, order.id).filter((workEntry) => workEntry.status !== 'draft');
+  return getOrderWorkEntries(records, order.id).filter(isCounted);
 }
 
 /** Returns the unrounded totals of order, or null while no work entry counts towards it. */

@@ -3,6 +3,7 @@ import { minutesInHour } from 'date-fns/constants';
 
 import { listCharges } from './charges';
 import { sumDecimals } from './decimals';
+import { isCounted } from './workEntryState';
 
 /** @typedef {{ revenue: Big, cost: Big | null, margin: Big | null }} Totals Unrounded; null where costs are hidden. */
 
@@ -53,7 +54,7 @@ function calculateChargeTotals(charges) {
 
 function listCountedCharges(records, workEntries) {
   return workEntries
-    .filter((workEntry) => workEntry.status !== 'draft')
+    .filter(isCounted)
     .flatMap((workEntry) => listCharges(workEntry, getPricingLookups(records, workEntry)));
 }
 

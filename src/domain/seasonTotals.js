@@ -1,12 +1,8 @@
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 
-import { parseCalendarDate, toCalendarDate } from './calendarDates';
+import { getYearAndMonth, parseCalendarDate, toCalendarDate } from './calendarDates';
 import { groupBy } from './collections';
 import { calculateTotals, sumTotals } from './pricing';
-
-function getYearAndMonth(calendarDate) {
-  return calendarDate.slice(0, 'YYYY-MM'.length);
-}
 
 /**
  * Returns `{ totals, months }` of the workEntries dated in seasonRange, without drafts. Every month of the range is

@@ -71,9 +71,14 @@ export function getClockChangeMinutes(timeLine) {
   return new Date(timeLine.startAt).getTimezoneOffset() - new Date(timeLine.endAt).getTimezoneOffset();
 }
 
+/** Returns the table that the time lines of kind reference. */
+export function getResourcesById(records, kind) {
+  return kind === 'staff' ? records.staff : records.machines;
+}
+
 /** Returns the staff or machine record that a time line references. */
 export function findResource(records, { kind, resourceId }) {
-  return (kind === 'staff' ? records.staff : records.machines).get(resourceId);
+  return getResourcesById(records, kind).get(resourceId);
 }
 
 /** Returns the kind of the time lines that reference resourceId. */

@@ -1,5 +1,10 @@
+/** Returns whether workEntry counts towards totals, areas and reports. */
+export function isCounted(workEntry) {
+  return workEntry.status !== 'draft';
+}
+
 /**
- * Returns where a work entry stands on its way to the office. syncState is its result of getRecordSyncState.
+ * Returns the combined review and sync state of a work entry. syncState is its result of getRecordSyncState.
  *
  * @returns {'conflict' | 'failed' | 'draft' | 'returned' | 'pending' | 'received' | 'accepted'}
  */

@@ -2,7 +2,7 @@ import memoize from 'memoize-one';
 
 import { compareStrings, findByIds } from './collections';
 import { selectOrders } from './orderList';
-import { hasOrderParents, hasReachedStatus } from './orderRules';
+import { hasOrderParents, isUnfinished } from './orderRules';
 import { buildSearchText, createSearchMatcher } from './textSearch';
 import { getFirstStartAt } from './workEntryRules';
 
@@ -25,10 +25,6 @@ export function listSentWorkEntries(workEntries, userId) {
   return sortUnlessUnchanged(
     [...workEntries.values()].filter((workEntry) => workEntry.createdBy === userId && workEntry.status !== 'draft'),
   );
-}
-
-function isUnfinished(order) {
-  return !hasReachedStatus(order, 'done');
 }
 
 /** Lists the orders that are open or in progress, of customerId or, if it is null, of all customers. */

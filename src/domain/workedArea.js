@@ -3,6 +3,7 @@ import Big from 'big.js';
 import { findByIds } from './collections';
 import { sumDecimals } from './decimals';
 import { DECIMAL_LIMITS } from './limits';
+import { isCounted } from './workEntryState';
 
 const AREA_WARNING_RATIO = '1.1';
 
@@ -30,9 +31,7 @@ function calculateAreaOnFields(workEntry, fieldIds, fieldsById) {
 /** Returns, as Big values, the area that workEntries other than drafts record on fieldIds, and the area left. */
 export function calculateAreaProgress(fieldIds, workEntries, fieldsById) {
   const recordedAreaHa = sumDecimals(
-    workEntries
-      .filter((workEntry) => workEntry.status !== 'draft')
-      .map((workEntry) => calculateAreaOnFields(workEntry, fieldIds, fieldsById)),
+    workEntries.filter(isCounted).map((workEntry) => calculateAreaOnFields(workEntry, fieldIds, fieldsById)),
   ).round(DECIMAL_LIMITS.area.decimalPlaces);
   const differenceHa = sumAreas(findByIds(fieldsById, fieldIds)).minus(recordedAreaHa);
   return { recordedAreaHa, remainingAreaHa: differenceHa.lt(0) ? new Big(0) : differenceHa };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '@context/ConfirmationContext';
 import { useFormatters } from '@context/FormattersContext';
 
-/** Returns confirmLongLine(timeLine), which resolves to true if the user stands by a line of more than 24 hours. */
+/** Returns confirmLongLine(timeLine), which resolves to true if the user confirms a line of more than 24 hours. */
 export function useLongLineQuestion() {
   const { t } = useTranslation('record');
   const { formatDateTime } = useFormatters();

@@ -21,21 +21,22 @@ export function useStartWork(navigate) {
   const { replica } = useWorkspace();
   const { userId } = useMembership();
   const timerRepository = useRepository(createTimerRepository);
-  const askToSwitchWork = useSwitchWorkQuestion();
+  const confirmWorkSwitch = useSwitchWorkQuestion();
   const openScreen = useOpenScreen();
   const runAction = useAction();
+  const openRoute = navigate ?? openScreen;
 
   return (target) =>
     runAction(async () => {
       await replica.loadWorkEntries();
       const drafts = listDrafts(replica.getRecords().workEntries, userId);
       const continuedDraft = findContinuedDraft(drafts, target, toCalendarDate(new Date()));
-      const stoppedWorkEntryIds = await askToSwitchWork(continuedDraft?.id);
+      const stoppedWorkEntryIds = await confirmWorkSwitch(continuedDraft?.id);
       if (stoppedWorkEntryIds) {
         const workEntryId = await timerRepository.startWork(target, stoppedWorkEntryIds);
         haptics.playImpact();
         const needsResource = !hasOpenTimer(replica.getRecords().workEntries.get(workEntryId));
-        (navigate ?? openScreen)('WorkEntry', { workEntryId, needsResource });
+        openRoute('WorkEntry', { workEntryId, needsResource });
       }
     });
 }

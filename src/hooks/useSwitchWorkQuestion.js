@@ -9,7 +9,7 @@ import { getOrderDetails } from './useOrderDetails';
 import { useStopQuestion } from './useStopQuestion';
 
 /**
- * Returns askToSwitchWork(startedWorkEntryId), which offers to stop the user's other running work. It resolves to the
+ * Returns confirmWorkSwitch(startedWorkEntryId), which offers to stop the user's other running work. It resolves to the
  * ids of the entries to stop, or to null if the user cancels.
  */
 export function useSwitchWorkQuestion() {

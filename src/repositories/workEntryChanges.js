@@ -7,6 +7,7 @@ import { workEntrySchema } from '@domain/schemas/workEntrySchema';
 import { sumAreas } from '@domain/workedArea';
 import { checkWorkEntryEditable } from '@domain/workEntryRules';
 
+import { buildUpsert } from './changes';
 import { getExistingRecord } from './existingRecord';
 
 /** Returns the work entry with workEntryId, or throws if it is missing or membership may not change it. */
@@ -28,7 +29,7 @@ function checkLineCount({ timeLines, quantityLines }) {
 export function buildWorkEntryChange(workEntry, attributes) {
   checkLineCount({ ...workEntry, ...attributes });
   const payload = parseAttributes(workEntrySchema.pick(Object.keys(attributes)), attributes);
-  return { table: 'workEntries', recordId: workEntry.id, op: 'upsert', payload };
+  return buildUpsert('workEntries', workEntry.id, payload);
 }
 
 /** Returns the attributes of a new draft on one field, or without fieldId on all fields of its order. */

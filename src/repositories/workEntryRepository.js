@@ -5,6 +5,7 @@ import { getCompatibleUnits, hasQuantity } from '@domain/quantities';
 import { hasOpenTimer } from '@domain/timers';
 import { replaceFields, replaceTimeLines, upsertLine } from '@domain/workEntryRules';
 
+import { buildDelete } from './changes';
 import { buildForwardSteps } from './orderChanges';
 import { buildDraftAttributes, buildWorkEntryChange, getEditableWorkEntry } from './workEntryChanges';
 
@@ -102,7 +103,7 @@ export function createWorkEntryRepository({ replica, createId, getNow, getMember
         if (workEntry.status !== 'draft') {
           throw new AppError('record:errors.notDraft', `work entry id=${workEntryId} has status=${workEntry.status}`);
         }
-        return [{ table: 'workEntries', recordId: workEntryId, op: 'delete', payload: {} }];
+        return [buildDelete('workEntries', workEntryId)];
       }),
   };
 }

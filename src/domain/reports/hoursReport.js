@@ -1,6 +1,8 @@
 import { addCalendarDays, isDateInRange } from '../calendarDates';
 import { compareStrings, findByIds, groupBy, sortByName } from '../collections';
+import { getResourcesById } from '../timeLines';
 import { listDailyMinutes } from '../workedHours';
+import { isCounted } from '../workEntryState';
 
 function sumItemMinutes(items) {
   return items.reduce((sum, item) => sum + item.minutes, 0);
@@ -24,13 +26,13 @@ function listDaysInPeriod(workEntries, kind, period) {
  */
 export function buildHoursReport(records, period, locale, kind) {
   const workEntries = selectWorkEntriesNearPeriod(records.workEntries, period);
-  const countedWorkEntries = workEntries.filter((workEntry) => workEntry.status !== 'draft');
+  const countedWorkEntries = workEntries.filter(isCounted);
   const drafts = workEntries.filter((workEntry) => workEntry.status === 'draft');
   const days = listDaysInPeriod(countedWorkEntries, kind, period).sort((first, second) =>
     compareStrings(first.date, second.date),
   );
   const daysByResourceId = groupBy(days, (day) => day.resourceId);
-  const resources = findByIds(kind === 'staff' ? records.staff : records.machines, [...daysByResourceId.keys()]);
+  const resources = findByIds(getResourcesById(records, kind), [...daysByResourceId.keys()]);
   const rows = sortByName(resources, locale).map((resource) => {
     const resourceDays = daysByResourceId.get(resource.id);
     return { resource, days: resourceDays, minutes: sumItemMinutes(resourceDays) };

@@ -4,6 +4,7 @@ import { sumDecimals } from '../decimals';
 import { roundAmount } from '../orderTotals';
 import { calculateTotals, getPricingLookups } from '../pricing';
 import { sumAreas } from '../workedArea';
+import { isCounted } from '../workEntryState';
 
 /** Returns the task template of a work entry, or its parent for a phone-added copy. */
 function findReportedTaskTemplate(records, workEntry) {
@@ -34,7 +35,7 @@ function sumColumn(rows, columnName) {
  */
 export function buildTaskReport(records, period) {
   const workEntries = [...records.workEntries.values()].filter(
-    (workEntry) => workEntry.status !== 'draft' && isDateInRange(workEntry.date, period),
+    (workEntry) => isCounted(workEntry) && isDateInRange(workEntry.date, period),
   );
   const rows = [...groupBy(workEntries, (workEntry) => findReportedTaskTemplate(records, workEntry))]
     .filter(([taskTemplate]) => taskTemplate !== undefined)

@@ -4,6 +4,7 @@ import { array, number, object, string } from 'yup';
 import { UNITS } from '../quantities';
 import { calculateMinutes, getSpan, isOpen } from '../timeLines';
 import { areaSchema, noteSchema, quantitySchema } from './attributeSchemas';
+import { PRODUCT_KINDS } from './masterDataSchemas';
 
 const PAUSE_MESSAGE = 'record:validation.pauseMinutes';
 
@@ -50,7 +51,7 @@ const timeLineSchema = timesSchema.shape({
 
 const quantityLineSchema = object({
   id: string().required(),
-  kind: string().oneOf(['consumable', 'production']).required(),
+  kind: string().oneOf(PRODUCT_KINDS).required(),
   productId: string().required(),
   quantity: quantitySchema,
   unit: string().oneOf(UNITS).required(),

@@ -7,6 +7,7 @@ import { ChipBar } from '@components/molecules/ChipBar';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { CardList } from '@components/organisms/CardList';
 import { useFormatters } from '@context/FormattersContext';
+import { getYearAndMonth } from '@domain/calendarDates';
 import { groupBy } from '@domain/collections';
 import { useSyncNow } from '@hooks/useSyncStatus';
 import { sizes } from '@themes/layout';
@@ -22,7 +23,7 @@ function applyFilter(workEntries, filter) {
 }
 
 function groupByMonth(workEntries) {
-  return [...groupBy(workEntries, ({ date }) => date.slice(0, 'YYYY-MM'.length))].map(([yearAndMonth, items]) => {
+  return [...groupBy(workEntries, ({ date }) => getYearAndMonth(date))].map(([yearAndMonth, items]) => {
     const [year, monthNumber] = yearAndMonth.split('-').map(Number);
     return { year, monthNumber, items };
   });

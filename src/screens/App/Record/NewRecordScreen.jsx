@@ -26,13 +26,13 @@ export function NewRecordScreen({ route }) {
   const { orderId, customerId = null, fieldId } = route.params ?? {};
   const { t } = useTranslation('record');
   const records = useRecords();
-  const givenOrder = useRecord('orders', orderId);
+  const routeOrder = useRecord('orders', orderId);
   const today = useToday();
   const { createOrder } = useRepository(createOrderRepository);
-  const orderCustomerId = givenOrder?.customerId ?? customerId;
+  const orderCustomerId = routeOrder?.customerId ?? customerId;
   const orders = useMemo(
-    () => [...new Set([givenOrder, ...listUnfinishedOrders(records, orderCustomerId)])].filter(Boolean),
-    [givenOrder, records, orderCustomerId],
+    () => [...new Set([routeOrder, ...listUnfinishedOrders(records, orderCustomerId)])].filter(Boolean),
+    [routeOrder, records, orderCustomerId],
   );
   const [orderSource, setOrderSource] = useState(orders.length > 0 ? 'existingOrder' : 'newOrder');
   const [selectedOrderId, setSelectedOrderId] = useState(orders.length === 1 ? orders[0].id : orderId);
@@ -95,7 +95,7 @@ export function NewRecordScreen({ route }) {
           orders={orders}
           selectedOrderId={selectedOrderId}
           onSelect={setSelectedOrderId}
-          onMakeOrder={() => setOrderSource('newOrder')}
+          onCreateOrder={() => setOrderSource('newOrder')}
         />
       )}
     </Screen>

@@ -13,7 +13,7 @@ function getIds(timeLines) {
 export function useTimerControls(workEntryId) {
   const { haptics } = usePlatform();
   const repository = useRepository(createTimerRepository);
-  const askToSwitchWork = useSwitchWorkQuestion();
+  const confirmWorkSwitch = useSwitchWorkQuestion();
   const confirmStop = useStopQuestion();
   const runAction = useAction();
 
@@ -25,7 +25,7 @@ export function useTimerControls(workEntryId) {
   }
 
   async function startTimers(resources) {
-    const stoppedWorkEntryIds = await askToSwitchWork(workEntryId);
+    const stoppedWorkEntryIds = await confirmWorkSwitch(workEntryId);
     return (
       stoppedWorkEntryIds !== null &&
       runWithHaptics(() => repository.startTimers(workEntryId, resources, stoppedWorkEntryIds))

@@ -28,16 +28,16 @@ export function RunningTimerBar({ hiddenWorkEntryId, onPress }) {
   }
 
   const timeLine = findMainTimer(workEntry);
-  const isTicking = isRunning(timeLine);
-  const color = isTicking ? 'onAccent' : 'warning';
+  const isTimerRunning = isRunning(timeLine);
+  const color = isTimerRunning ? 'onAccent' : 'warning';
   const textProps = { color, numberOfLines: 1, maxFontSizeMultiplier: BAR_MAX_FONT_SCALE };
   return (
     <Touchable
-      aria-label={t(isTicking ? 'timerBar.running' : 'timerBar.paused', { work: title })}
-      style={[styles.bar, !isTicking && styles.paused]}
+      aria-label={t(isTimerRunning ? 'timerBar.running' : 'timerBar.paused', { work: title })}
+      style={[styles.bar, !isTimerRunning && styles.paused]}
       onPress={() => onPress(workEntry.id)}
     >
-      <Icon icon={isTicking ? faStopwatch : faPause} color={color} size={16} />
+      <Icon icon={isTimerRunning ? faStopwatch : faPause} color={color} size={16} />
       <AppText variant="label" style={styles.title} {...textProps}>
         {title}
       </AppText>

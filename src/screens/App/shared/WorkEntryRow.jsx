@@ -7,7 +7,7 @@ import { useOpenScreen } from '@hooks/useOpenScreen';
 import { useOrderDetails } from '@hooks/useOrderDetails';
 import { joinDetails } from '@i18n/joinDetails';
 
-import { useWorkEntryFacts } from './useWorkEntryFacts';
+import { useWorkEntrySummary } from './useWorkEntrySummary';
 import { WorkEntryStatusPill } from './WorkEntryStatusPill';
 
 /** Below this width, at the user's text size, a pill beside the title would leave it only a few letters. */
@@ -20,7 +20,7 @@ const TRAILING_PILL_MIN_WIDTH = 350;
 export function WorkEntryRow({ workEntry, title, onPress }) {
   const { formatRelativeDate } = useFormatters();
   const orderDetails = useOrderDetails(workEntry.orderId);
-  const { area, time, production } = useWorkEntryFacts(workEntry);
+  const { area, time, production } = useWorkEntrySummary(workEntry);
   const openScreen = useOpenScreen();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < TRAILING_PILL_MIN_WIDTH;

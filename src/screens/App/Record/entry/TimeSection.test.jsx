@@ -2,7 +2,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildCompany, buildTimeLine } from '@tests/support/factories';
 import { confirmDateTimePicker } from '@tests/support/phone/phoneControls';
-import { phone } from '@tests/support/phone/phoneState';
+import { spyOnStorageWrites } from '@tests/support/phone/storageSpies';
 import { ENTRY_TITLE, freezeDate, pickTimes, renderEntry, restartAndReopenEntry } from '@tests/support/recordingSteps';
 import { baler, buildWorkerEntry, driver, owner } from '@tests/support/recordingWorkspace';
 import { buildLocalTime, buildTimeLineBetween } from '@tests/support/timeLineFactories';
@@ -80,7 +80,7 @@ describe('timers', () => {
     await screen.findByText('Synced');
     const listHostProps = () => screen.root.findAll((node) => typeof node.type === 'string').map((node) => node.props);
     const propsBeforeTick = new Set(listHostProps());
-    const writeSpies = [...phone.storagesByName.values()].map((storage) => jest.spyOn(storage, 'setMany'));
+    const writeSpies = spyOnStorageWrites();
 
     freezeDate('09:00:05');
     await screen.findByText('1:00:05');

@@ -6,7 +6,7 @@ import { object } from 'yup';
 import { useAction } from '@hooks/useAction';
 import { translateValidationMessage } from '@i18n/errorMessages';
 
-const SAVE_STATES_BY_URGENCY = ['invalid', 'failed', 'saving'];
+const SAVE_STATES_BY_PRIORITY = ['invalid', 'failed', 'saving'];
 
 /**
  * @typedef {object} AutosaveInput
@@ -89,7 +89,7 @@ export function useAutosaveForm(inputs) {
   }
 
   const inputStates = inputNames.map((name) => (errors[name] ? 'invalid' : saveStates[name]));
-  const saveState = SAVE_STATES_BY_URGENCY.find((state) => inputStates.includes(state)) ?? 'saved';
+  const saveState = SAVE_STATES_BY_PRIORITY.find((state) => inputStates.includes(state)) ?? 'saved';
   return {
     saveState,
     hasUnsavedInput: saveState === 'invalid' || saveState === 'failed',

@@ -1,6 +1,6 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import { phone } from '@tests/support/phone/phoneState';
+import { spyOnStorageWrites } from '@tests/support/phone/storageSpies';
 import { renderEntry, restartAndReopenEntry } from '@tests/support/recordingSteps';
 import { pressLabel, pressText, typeText } from '@tests/support/userEvents';
 
@@ -10,9 +10,7 @@ function changeOnServer({ server, workEntry }, attributes) {
 
 /** Makes every storage write fail, and returns the function that ends the failure. */
 function failStorageWrites() {
-  const spies = [...phone.storagesByName.values()].map((storage) =>
-    jest.spyOn(storage, 'setMany').mockRejectedValue(new Error('disk is full')),
-  );
+  const spies = spyOnStorageWrites().map((spy) => spy.mockRejectedValue(new Error('disk is full')));
   return () => spies.forEach((spy) => spy.mockRestore());
 }
 

@@ -37,7 +37,7 @@ export function HomeSections() {
 
   const runningWork = drafts.filter(hasOpenTimer);
   const stoppedDrafts = drafts.filter((draft) => !hasOpenTimer(draft));
-  const waitingOrders = plannedOrders.filter((order) => runningWork.every(({ orderId }) => orderId !== order.id));
+  const ordersWithoutTimer = plannedOrders.filter((order) => runningWork.every(({ orderId }) => orderId !== order.id));
   const seeAllAction = { label: t('actions.seeAll'), onPress: () => openScreen('MyEntries') };
   return (
     <>
@@ -48,7 +48,7 @@ export function HomeSections() {
           ))}
         </Section>
       )}
-      <PlannedOrdersSection orders={waitingOrders} runOnce={runOnce} />
+      <PlannedOrdersSection orders={ordersWithoutTimer} runOnce={runOnce} />
       {stoppedDrafts.length > 0 && (
         <Section title={t('home.drafts')} action={stoppedDrafts.length > MAX_DRAFT_COUNT && seeAllAction}>
           {stoppedDrafts.slice(0, MAX_DRAFT_COUNT).map(renderEntryRow)}

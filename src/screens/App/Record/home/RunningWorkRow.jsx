@@ -8,7 +8,7 @@ import { useTable } from '@hooks/useRecords';
 import { joinDetails, joinNames } from '@i18n/joinDetails';
 
 import { useTimeLineTexts } from '../../shared/useTimeLineTexts';
-import { useWorkEntryFacts } from '../../shared/useWorkEntryFacts';
+import { useWorkEntrySummary } from '../../shared/useWorkEntrySummary';
 import { RESOURCE_ICONS } from '../resourceIcons';
 import { TimerButtons } from '../TimerButtons';
 import { TimerReading } from '../TimerReading';
@@ -17,7 +17,7 @@ import { TimerRow } from '../TimerRow';
 /** A running entry, with buttons that act on all of its timers. */
 export function RunningWorkRow({ workEntry, runOnce }) {
   const { title } = useOrderDetails(workEntry.orderId);
-  const { production } = useWorkEntryFacts(workEntry);
+  const { production } = useWorkEntrySummary(workEntry);
   const { formatSpan } = useTimeLineTexts();
   const fields = findByIds(useTable('fields'), workEntry.fieldIds);
   const openScreen = useOpenScreen();

@@ -16,7 +16,7 @@ import { spacing } from '@themes/layout';
 
 import { OrderChoiceRow } from './OrderChoiceRow';
 
-export function OrderChoiceList({ orders, header, selectedOrderId, onSelect, onMakeOrder }) {
+export function OrderChoiceList({ orders, header, selectedOrderId, onSelect, onCreateOrder }) {
   const { t } = useTranslation('record');
   const records = useRecords();
   const today = useToday();
@@ -47,7 +47,7 @@ export function OrderChoiceList({ orders, header, selectedOrderId, onSelect, onM
         )}
         emptyState={
           <EmptyState {...emptyStateProps}>
-            <Button label={t('newRecord.makeOrder')} variant="tonal" onPress={onMakeOrder} />
+            <Button label={t('newRecord.makeOrder')} variant="tonal" onPress={onCreateOrder} />
           </EmptyState>
         }
       />

@@ -38,7 +38,8 @@ export function InstantInput({ timeLabel, dateLabel, value, isInvalid, onChangeT
 
   function handleConfirm(date) {
     setPicker(null);
-    (picker.mode === 'time' ? onChangeTime : onChangeDate)(date);
+    const onChange = picker.mode === 'time' ? onChangeTime : onChangeDate;
+    onChange(date);
   }
 
   return (

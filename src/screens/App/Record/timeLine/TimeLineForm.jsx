@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@components/atoms/Card';
 import { SwitchRow } from '@components/molecules/SwitchRow';
-import { getChangedTimes, getTimes, listCompanionLines, suggestTimes } from '@domain/manualTimes';
+import { getChangedTimes, getTimes, listRelatedLines, suggestTimes } from '@domain/manualTimes';
 import { manualTimesSchema } from '@domain/schemas/workEntrySchema';
 import { findResource, getResourceKind, isLongerThanDay, isOpen } from '@domain/timeLines';
 import { useForm } from '@hooks/useForm';
@@ -28,11 +28,11 @@ export function TimeLineForm({ workEntry, resourceId, timeLine }) {
   const { title } = useOrderDetails(workEntry.orderId);
   const { saveTimeLines } = useRepository(createWorkEntryRepository);
   const confirmLongLine = useLongLineQuestion();
-  const [appliesToCompanions, setAppliesToCompanions] = useState(false);
+  const [appliesToRelatedLines, setAppliesToRelatedLines] = useState(false);
 
   const editedLine = timeLine ?? { kind: getResourceKind(records, resourceId), resourceId };
   const resourceName = findResource(records, editedLine)?.name;
-  const companionLines = listCompanionLines(records, workEntry, editedLine);
+  const relatedLines = listRelatedLines(records, workEntry, editedLine);
 
   const form = useForm({
     initialValues: timeLine ? getTimes(timeLine) : suggestTimes(workEntry, resourceId),
@@ -42,7 +42,7 @@ export function TimeLineForm({ workEntry, resourceId, timeLine }) {
         return;
       }
       const attributes = timeLine ? getChangedTimes(form.initialValues, times) : times;
-      const lines = appliesToCompanions ? [editedLine, ...companionLines] : [editedLine];
+      const lines = appliesToRelatedLines ? [editedLine, ...relatedLines] : [editedLine];
       await saveTimeLines(
         workEntry.id,
         lines.map((line) => ({ ...line, ...attributes })),
@@ -56,13 +56,13 @@ export function TimeLineForm({ workEntry, resourceId, timeLine }) {
       <SpanInputs form={form} />
       {!isOpen(form.values) && <PauseInput form={form} />}
       {!isOpen(form.values) && <NetTimeCard times={form.values} />}
-      {companionLines.length > 0 && (
+      {relatedLines.length > 0 && (
         <Card>
           <SwitchRow
             title={t('timeLine.applyToOthers')}
-            subtitle={joinNames(companionLines.map((line) => findResource(records, line)))}
-            value={appliesToCompanions}
-            onChange={setAppliesToCompanions}
+            subtitle={joinNames(relatedLines.map((line) => findResource(records, line)))}
+            value={appliesToRelatedLines}
+            onChange={setAppliesToRelatedLines}
           />
         </Card>
       )}

@@ -6,7 +6,7 @@ import { calculateBillableMinutes } from '@domain/timeLines';
 import { hasOpenTimer } from '@domain/timers';
 
 /** Returns the area, time and production of a work entry as short texts. Each is empty if nothing was recorded. */
-export function useWorkEntryFacts(workEntry) {
+export function useWorkEntrySummary(workEntry) {
   const { t } = useTranslation('record');
   const { formatArea, formatDuration, formatQuantity } = useFormatters();
   const minutes = calculateBillableMinutes(workEntry.timeLines);
