@@ -9,7 +9,7 @@ import { getMetersPerDegree } from './bounds';
  * @typedef {{ type: 'Polygon', coordinates: Vertex[][] }} Boundary Closed rings: the exterior, then the holes.
  */
 
-const SQUARE_METERS_PER_HECTARE = 10_000;
+export const SQUARE_METERS_PER_HECTARE = 10_000;
 
 /** Seven decimal places resolve about 1 cm. */
 const COORDINATE_DECIMAL_PLACES = 7;

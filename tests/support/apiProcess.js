@@ -14,7 +14,7 @@ const UVICORN_ARGUMENTS = [
   '--log-level=warning',
 ];
 
-export async function findFreePort() {
+async function findFreePort() {
   const server = createServer().listen(0, HOST);
   await once(server, 'listening');
   const { port } = server.address();

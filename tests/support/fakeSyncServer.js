@@ -12,7 +12,7 @@ function respondWithError(statusCode, code) {
 }
 
 /**
- * Returns the in-memory stand-in for the API, serving one company. Pass its httpAdapter and createWebSocket to the
+ * Returns the in-memory fake of the API, serving one company. Pass its httpAdapter and createWebSocket to the
  * code under test; the other members arrange and inspect its state.
  *
  * @param {object} [options]

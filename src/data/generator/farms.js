@@ -101,7 +101,7 @@ function buildTownFarms(context, { town, townIndex, land, customerNames }) {
 }
 
 /** Gives a few records the less common states, so that every screen state has an example. */
-function applyExceptions({ Talstadt, Lindenau }) {
+function applyEdgeCases({ Talstadt, Lindenau }) {
   const overriddenField = Talstadt[0].fields[2];
   Object.assign(overriddenField, { areaSource: 'manual', areaHa: `${Math.floor(overriddenField.areaHa)}.10` });
   Talstadt.at(-1).customer.archived = true;
@@ -117,6 +117,6 @@ export function generateFarms(context, customerNamesByTown) {
       return [town.name, buildTownFarms(context, { town, townIndex, land: lands[townIndex], customerNames })];
     }),
   );
-  applyExceptions(farmsByTown);
+  applyEdgeCases(farmsByTown);
   return { homePosition: convertToPosition(convertOffsetToVertex(getVertexMean(lands[0].village))), farmsByTown };
 }

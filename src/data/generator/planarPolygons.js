@@ -1,3 +1,5 @@
+import { SQUARE_METERS_PER_HECTARE } from '@domain/geometry';
+
 // A point is [east, north] in meters. A polygon is an open, convex ring of points.
 
 function getEdges(polygon) {
@@ -22,7 +24,7 @@ export function getVertexMean(polygon) {
 
 export function getPlanarAreaHa(polygon) {
   const doubleArea = getEdges(polygon).reduce((sum, [start, end]) => sum + start[0] * end[1] - end[0] * start[1], 0);
-  return Math.abs(doubleArea) / 2 / 10_000;
+  return Math.abs(doubleArea) / 2 / SQUARE_METERS_PER_HECTARE;
 }
 
 export function getLongestEdgeAngle(polygon) {
