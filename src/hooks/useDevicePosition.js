@@ -1,4 +1,6 @@
-import { useEffect, useReducer, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { usePlatform } from '@context/PlatformContext';
 
@@ -17,44 +19,48 @@ function getPositionStatus(permission, { fix, hasFailed }) {
   return fix ? 'available' : 'searching';
 }
 
-/** Watches the device's own position while isActive. It asks for permission only through enableLocation. */
-export function useDevicePosition({ isActive, isHighAccuracy }) {
+/** Watches the device's own position while isEnabled and the screen is focused. It asks for permission only through enableLocation. */
+export function useDevicePosition({ isEnabled, isHighAccuracy }) {
   const { location: locationAdapter, subscribeToForeground } = usePlatform();
   const runAction = useAction();
   const [permission, setPermission] = useState(UNKNOWN_PERMISSION);
   const [reading, setReading] = useState({ fix: null, hasFailed: false });
-  const [watchCount, restartWatch] = useReducer((count) => count + 1, 0);
-  const isWatching = isActive && permission.status === 'granted';
 
-  useEffect(() => {
-    if (!isActive) {
-      return undefined;
-    }
-    function refreshPermission() {
-      locationAdapter.getPermission().then(setPermission, () => setPermission(UNREADABLE_PERMISSION));
-    }
-    refreshPermission();
-    // The user may have changed the permission in the system settings.
-    return subscribeToForeground(refreshPermission);
-  }, [isActive, locationAdapter, subscribeToForeground]);
+  useFocusEffect(
+    useCallback(() => {
+      async function refreshPermission() {
+        const latest = await locationAdapter.getPermission().catch(() => UNREADABLE_PERMISSION);
+        setPermission((known) => (shallow(known, latest) ? known : latest));
+      }
+      if (!isEnabled) {
+        return undefined;
+      }
+      refreshPermission();
+      // The user may have changed the permission in the system settings.
+      return subscribeToForeground(refreshPermission);
+    }, [isEnabled, locationAdapter, subscribeToForeground]),
+  );
 
-  useEffect(() => {
-    if (!isWatching) {
-      return undefined;
-    }
-    return locationAdapter.watchPosition(
-      { isHighAccuracy },
-      (fix) => setReading({ fix, hasFailed: false }),
-      () => setReading({ fix: null, hasFailed: true }),
-    );
-  }, [isWatching, isHighAccuracy, watchCount, locationAdapter]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!isEnabled || permission.status !== 'granted') {
+        return undefined;
+      }
+      return locationAdapter.watchPosition(
+        { isHighAccuracy },
+        (fix) => setReading({ fix, hasFailed: false }),
+        () => setReading({ fix: null, hasFailed: true }),
+      );
+    }, [isEnabled, permission, isHighAccuracy, locationAdapter]),
+  );
 
   const canRequestPermission = permission.status === 'undetermined' || permission.canAskAgain;
 
   async function enableLocation() {
     if (permission.status === 'granted') {
       setReading({ fix: null, hasFailed: false });
-      restartWatch();
+      // A new permission object restarts the watch.
+      setPermission({ ...permission });
     } else if (canRequestPermission) {
       setPermission(await locationAdapter.requestPermission());
     } else {

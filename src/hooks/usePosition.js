@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-
 import { useWorkspace } from '@context/WorkspaceContext';
 import { SAMPLE_POSITION } from '@data/samplePosition';
 import { calculateDistance } from '@domain/distances';
@@ -30,8 +28,7 @@ function isSamplePositionNeeded({ position, positionStatus }) {
  */
 export function usePosition({ isEnabled = true, isHighAccuracy = false, isSampleAllowed = true } = {}) {
   const { isSampleMode } = useWorkspace();
-  const isFocused = useIsFocused();
-  const devicePosition = useDevicePosition({ isActive: isEnabled && isFocused, isHighAccuracy });
+  const devicePosition = useDevicePosition({ isEnabled, isHighAccuracy });
 
   return isSampleMode && isSampleAllowed && isSamplePositionNeeded(devicePosition)
     ? { ...devicePosition, position: SAMPLE_FIX, positionStatus: 'available', isSamplePosition: true }

@@ -1,11 +1,18 @@
+import { use } from 'react';
 import { useStore } from 'zustand';
 
+import { RecordsStoreContext } from '@context/RecordsStoreContext';
 import { useWorkspace } from '@context/WorkspaceContext';
 import { getCompany } from '@domain/tables';
 
+function useRecordsStore() {
+  const { recordsStore } = useWorkspace();
+  return use(RecordsStoreContext) ?? recordsStore;
+}
+
 /** Re-renders when the result of selector changes, so selector must return a primitive or a stable reference. */
 export function useRecordsSelector(selector) {
-  return useStore(useWorkspace().recordsStore, (state) => selector(state.records));
+  return useStore(useRecordsStore(), (state) => selector(state.records));
 }
 
 /** @returns {import('@domain/tables').Records} */
@@ -26,5 +33,5 @@ export function useCompany() {
 }
 
 export function useAreWorkEntriesLoaded() {
-  return useStore(useWorkspace().recordsStore, (state) => state.areWorkEntriesLoaded);
+  return useStore(useRecordsStore(), (state) => state.areWorkEntriesLoaded);
 }

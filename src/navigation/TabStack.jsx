@@ -5,13 +5,18 @@ import { EmptyState } from '@components/molecules/EmptyState';
 import { useTheme } from '@context/ThemeContext';
 import { CrashBoundary } from '@screens/App/shared/CrashBoundary';
 
+import { FocusedRecordsProvider } from './FocusedRecordsProvider';
 import { SplitView } from './SplitView';
 import { tabRoutes } from './tabRoutes';
 
 const Stack = createNativeStackNavigator();
 
 function renderScreenLayout({ children }) {
-  return <CrashBoundary>{children}</CrashBoundary>;
+  return (
+    <CrashBoundary>
+      <FocusedRecordsProvider>{children}</FocusedRecordsProvider>
+    </CrashBoundary>
+  );
 }
 
 export function TabStack({ rootRouteName, icon, isSplit }) {

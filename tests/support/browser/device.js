@@ -1,5 +1,3 @@
-import { expect } from '@playwright/test';
-
 import { DEVICE_SETTINGS_KEY } from '../../../dev/platform/deviceSettings';
 
 const ROOT_ROUTE_NAMES_BY_TAB = {
@@ -43,7 +41,7 @@ export function createDevice({ page, client, t }) {
 
     async enterSample() {
       await page.getByRole('button', { name: t('auth:welcome.trySample') }).click();
-      await expect(getTab('more')).toBeVisible();
+      await getTab('more').waitFor();
     },
 
     /** Starts on the Welcome screen, and resolves once the workspace is downloaded. */
@@ -52,7 +50,7 @@ export function createDevice({ page, client, t }) {
       await page.getByLabel(t('auth:signIn.email'), { exact: true }).fill(email);
       await page.getByLabel(t('auth:signIn.password'), { exact: true }).fill(password);
       await page.keyboard.press('Enter');
-      await expect(getTab('more')).toBeVisible();
+      await getTab('more').waitFor();
     },
 
     setAirplaneMode: (isAirplaneMode) =>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@components/molecules/Notice';
 import { useFormatters } from '@context/FormattersContext';
-import { getWarningsByWorkEntryId } from '@domain/reviewInbox';
+import { findReviewWarnings } from '@domain/reviewWarnings';
 import { useOpenScreen } from '@hooks/useOpenScreen';
 import { useRecords } from '@hooks/useRecords';
 
@@ -54,7 +54,8 @@ export function ReviewWarnings({ workEntry }) {
   const { t } = useTranslation('review');
   const formatters = useFormatters();
   const openScreen = useOpenScreen();
-  const warnings = getWarningsByWorkEntryId(useRecords()).get(workEntry.id) ?? [];
+  const records = useRecords();
+  const warnings = workEntry.status === 'submitted' ? findReviewWarnings(records, [workEntry]).get(workEntry.id) : [];
 
   return warnings.map((warning, index) => {
     const causeRoute = findCauseRoute(warning, workEntry);

@@ -1,5 +1,6 @@
 import { faCamera } from '@fortawesome/free-solid-svg-icons/faCamera';
 import { faImages } from '@fortawesome/free-solid-svg-icons/faImages';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/atoms/Button';
@@ -14,7 +15,7 @@ import { useOpenScreen } from '@hooks/useOpenScreen';
 import { PhotoThumbnail } from '../Photos/PhotoThumbnail';
 
 /** The photo grid of a work entry, with the buttons that add to it for a user who may edit the entry. */
-export function PhotoSection({ workEntry, isReadOnly = false }) {
+export const PhotoSection = memo(function PhotoSection({ workEntry, isReadOnly = false }) {
   const { id: workEntryId, photoIds } = workEntry;
   const { t } = useTranslation('photos');
   const { photoPicker } = usePlatform();
@@ -60,4 +61,4 @@ export function PhotoSection({ workEntry, isReadOnly = false }) {
       )}
     </Section>
   );
-}
+});

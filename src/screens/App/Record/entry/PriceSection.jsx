@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyRow } from '@components/molecules/EmptyRow';
@@ -10,7 +10,7 @@ import { useRecords } from '@hooks/useRecords';
 import { PriceBreakdown } from '../../shared/PriceBreakdown';
 import { TotalsFigures } from '../../shared/TotalsFigures';
 
-export function PriceSection({ workEntry }) {
+export const PriceSection = memo(function PriceSection({ workEntry }) {
   const { t } = useTranslation('record');
   const totals = calculateWorkEntryTotals(workEntry, getPricingLookups(useRecords(), workEntry));
   const [isExpanded, setIsExpanded] = useState(false);
@@ -25,4 +25,4 @@ export function PriceSection({ workEntry }) {
       {isExpanded && <PriceBreakdown workEntry={workEntry} />}
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyRow } from '@components/molecules/EmptyRow';
@@ -29,7 +29,7 @@ function useOverlaps(workEntryId) {
   );
 }
 
-export function TimeSection({ workEntry, isEditable }) {
+export const TimeSection = memo(function TimeSection({ workEntry, isEditable }) {
   const { t } = useTranslation('record');
   const { formatDuration } = useFormatters();
   const records = useRecords();
@@ -89,4 +89,4 @@ export function TimeSection({ workEntry, isEditable }) {
       )}
     </>
   );
-}
+});
