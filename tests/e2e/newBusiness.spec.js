@@ -1,4 +1,5 @@
 import { pressButton } from '../support/browser/buttons';
+import { expectText } from '../support/browser/expectText';
 import { expect, test } from '../support/browser/fixtures';
 import { fillInputs, pickOption } from '../support/browser/inputs';
 
@@ -11,10 +12,6 @@ async function pressButtons(device, ...buttonNames) {
   for (const buttonName of buttonNames) {
     await pressButton(device, buttonName);
   }
-}
-
-function expectText({ page }, text) {
-  return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 }
 
 async function registerCompany(owner, apiServer) {

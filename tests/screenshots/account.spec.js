@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { captureScreen } from './captureScreen';
 import { pressButton } from '../support/browser/buttons';
+import { expectText } from '../support/browser/expectText';
 import { expect, test } from '../support/browser/fixtures';
 import { fillInputs } from '../support/browser/inputs';
 import { buildMembership, buildStaff } from '../support/factories';
@@ -29,7 +30,7 @@ function buildTeamRecords() {
 }
 
 async function captureWithText(device, text, ...captureArguments) {
-  await expect(device.page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await expectText(device, text);
   await captureScreen(device, ...captureArguments);
 }
 

@@ -59,6 +59,3 @@ def get_detached_membership(claims: AccessClaimsDependency, connection: HTTPConn
 def get_detached_owner(membership: Annotated[Membership, Depends(get_detached_membership)]) -> Membership:
     check_owner(membership)
     return membership
-
-
-DetachedOwnerDependency = Annotated[Membership, Depends(get_detached_owner)]

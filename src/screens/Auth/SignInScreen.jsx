@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@components/atoms/AppText';
@@ -7,6 +6,7 @@ import { EmailInput } from '@components/molecules/EmailInput';
 import { Notice } from '@components/molecules/Notice';
 import { SecretInput } from '@components/molecules/SecretInput';
 import { signInSchema } from '@domain/schemas/accountSchemas';
+import { useEnterKeyProps } from '@hooks/useEnterKeyProps';
 import { useForm } from '@hooks/useForm';
 import { useSession } from '@hooks/useSession';
 
@@ -19,12 +19,12 @@ export function SignInScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const { authApi, session } = useSession();
   const completeLogin = useCompleteLogin();
-  const passwordInputRef = useRef(null);
   const form = useForm({
     initialValues: { email: session.email ?? '', password: '' },
     schema: signInSchema,
     onSubmit: async ({ email, password }) => completeLogin(await authApi.logIn({ email: email.trim(), password })),
   });
+  const { firstInputProps, lastInputProps } = useEnterKeyProps(form.submitForm);
 
   function openRouteWithEmail(routeName) {
     navigation.navigate(routeName, { email: form.values.email });
@@ -41,17 +41,13 @@ export function SignInScreen({ navigation }) {
       <EmailInput
         label={t('signIn.email')}
         autoComplete="username"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => passwordInputRef.current.focus()}
+        {...firstInputProps}
         {...form.getInputProps('email')}
       />
       <SecretInput
-        ref={passwordInputRef}
         label={t('signIn.password')}
         autoComplete="current-password"
-        enterKeyHint="go"
-        onSubmitEditing={form.submitForm}
+        {...lastInputProps}
         {...form.getInputProps('password')}
       />
       <Button

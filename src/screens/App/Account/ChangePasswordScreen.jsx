@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@components/atoms/Card';
@@ -8,6 +7,7 @@ import { SecretInput } from '@components/molecules/SecretInput';
 import { passwordChangeSchema } from '@domain/schemas/accountSchemas';
 import { useAccountApi } from '@hooks/useAccountApi';
 import { showToast } from '@hooks/useAction';
+import { useEnterKeyProps } from '@hooks/useEnterKeyProps';
 import { useForm } from '@hooks/useForm';
 import { useSession } from '@hooks/useSession';
 
@@ -19,7 +19,6 @@ export function ChangePasswordScreen() {
   const { t } = useTranslation('auth');
   const { session } = useSession();
   const { changePassword } = useAccountApi();
-  const newPasswordInputRef = useRef(null);
   const closeScreen = useCloseScreen();
   const form = useForm({
     initialValues: { currentPassword: '', newPassword: '' },
@@ -30,6 +29,7 @@ export function ChangePasswordScreen() {
       closeScreen();
     },
   });
+  const { firstInputProps, lastInputProps } = useEnterKeyProps(form.submitForm);
 
   return (
     <FormScreen title={t('more:links.ChangePassword')} subtitle={session.email} form={form}>
@@ -38,17 +38,10 @@ export function ChangePasswordScreen() {
         <SecretInput
           label={t('password.current')}
           autoComplete="current-password"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => newPasswordInputRef.current.focus()}
+          {...firstInputProps}
           {...form.getInputProps('currentPassword')}
         />
-        <NewPasswordInput
-          ref={newPasswordInputRef}
-          enterKeyHint="go"
-          onSubmitEditing={form.submitForm}
-          {...form.getInputProps('newPassword')}
-        />
+        <NewPasswordInput {...lastInputProps} {...form.getInputProps('newPassword')} />
       </Card>
       <Notice tone="neutral" message={t('password.otherDevices')} />
     </FormScreen>

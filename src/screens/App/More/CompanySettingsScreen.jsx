@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@components/atoms/Card';
 import { AppTextInput } from '@components/molecules/AppTextInput';
+import { CurrencyInput } from '@components/molecules/CurrencyInput';
 import { Section } from '@components/molecules/Section';
 import { SwitchRow } from '@components/molecules/SwitchRow';
 import { PickerInput } from '@components/organisms/PickerInput';
@@ -43,13 +44,7 @@ export function CompanySettingsScreen({ navigation }) {
         <PositionInput label={t('company.homePoint')} value={getHomePosition(form.values)} onChange={setHomePosition} />
       </Card>
       <Section isPadded title={t('company.figures')}>
-        <AppTextInput
-          label={t('company.currency')}
-          hint={t('company.currencyHint')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          {...form.getInputProps('currency')}
-        />
+        <CurrencyInput hint={t('company.currencyHint')} {...form.getInputProps('currency')} />
         <PickerInput
           label={t('company.seasonStart')}
           hint={t('company.seasonStartHint')}

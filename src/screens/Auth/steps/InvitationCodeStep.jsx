@@ -1,10 +1,10 @@
 import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmailInput } from '@components/molecules/EmailInput';
 import { codeSubmissionSchema } from '@domain/schemas/accountSchemas';
 import { parseAttributes } from '@domain/schemas/attributeSchemas';
+import { useEnterKeyProps } from '@hooks/useEnterKeyProps';
 import { useForm } from '@hooks/useForm';
 
 import { CodeInput } from './CodeInput';
@@ -12,29 +12,22 @@ import { StepScreen } from './StepScreen';
 
 export function InvitationCodeStep({ initialEmail = '', onSubmit, ...stepProps }) {
   const { t } = useTranslation('auth');
-  const codeInputRef = useRef(null);
   const form = useForm({
     initialValues: { email: initialEmail, code: '' },
     schema: codeSubmissionSchema,
     onSubmit: (values) => onSubmit(parseAttributes(codeSubmissionSchema, values)),
   });
+  const { firstInputProps, lastInputProps } = useEnterKeyProps(form.submitForm);
 
   return (
     <StepScreen form={form} icon={faEnvelope} heading={t('join.heading')} message={t('join.message')} {...stepProps}>
       <EmailInput
         label={t('signIn.email')}
         autoComplete="username"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => codeInputRef.current.focus()}
+        {...firstInputProps}
         {...form.getInputProps('email')}
       />
-      <CodeInput
-        ref={codeInputRef}
-        enterKeyHint="go"
-        onSubmitEditing={form.submitForm}
-        {...form.getInputProps('code')}
-      />
+      <CodeInput {...lastInputProps} {...form.getInputProps('code')} />
     </StepScreen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@components/atoms/Card';
 import { AppTextInput } from '@components/molecules/AppTextInput';
+import { CurrencyInput } from '@components/molecules/CurrencyInput';
 import { Section } from '@components/molecules/Section';
 import { SwitchRow } from '@components/molecules/SwitchRow';
 import { registrationSchema } from '@domain/schemas/accountSchemas';
@@ -34,13 +35,7 @@ export function NewCompanyStep({ hasAccount, onSubmit, ...stepProps }) {
     >
       <Card isPadded>
         <AppTextInput label={t('register.companyName')} autoCapitalize="words" {...form.getInputProps('companyName')} />
-        <AppTextInput
-          label={t('more:company.currency')}
-          hint={t('register.currencyHint')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          {...form.getInputProps('currency')}
-        />
+        <CurrencyInput hint={t('register.currencyHint')} {...form.getInputProps('currency')} />
       </Card>
       <Section isPadded title={t('register.account')}>
         <AppTextInput

@@ -1,8 +1,8 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NewPasswordInput } from '@components/molecules/NewPasswordInput';
 import { passwordResetSchema } from '@domain/schemas/accountSchemas';
+import { useEnterKeyProps } from '@hooks/useEnterKeyProps';
 import { useForm } from '@hooks/useForm';
 
 import { CodeInput } from './CodeInput';
@@ -10,27 +10,17 @@ import { CodeStep } from './CodeStep';
 
 export function ResetPasswordStep({ codeRequest, onSubmit, ...stepProps }) {
   const { t } = useTranslation('auth');
-  const passwordInputRef = useRef(null);
   const form = useForm({
     initialValues: { email: codeRequest.email, code: '', newPassword: '' },
     schema: passwordResetSchema,
     onSubmit,
   });
+  const { firstInputProps, lastInputProps } = useEnterKeyProps(form.submitForm);
 
   return (
     <CodeStep form={form} codeRequest={codeRequest} submitLabel={t('reset.submit')} {...stepProps}>
-      <CodeInput
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => passwordInputRef.current.focus()}
-        {...form.getInputProps('code')}
-      />
-      <NewPasswordInput
-        ref={passwordInputRef}
-        enterKeyHint="go"
-        onSubmitEditing={form.submitForm}
-        {...form.getInputProps('newPassword')}
-      />
+      <CodeInput {...firstInputProps} {...form.getInputProps('code')} />
+      <NewPasswordInput {...lastInputProps} {...form.getInputProps('newPassword')} />
     </CodeStep>
   );
 }
