@@ -1,4 +1,3 @@
-
 import { AppText } from '@components/atoms/AppText';
 import { Logo } from '@components/atoms/Logo';
 import { Row } from '@components/atoms/Row';

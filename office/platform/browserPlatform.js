@@ -1,7 +1,6 @@
 import { TileFreeMap } from '@components/organisms/TileFreeMap/TileFreeMap';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
-
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserConnectivity, subscribeToForeground } from './browserEvents';
 import { browserLocation } from './browserLocation';
