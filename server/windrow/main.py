@@ -59,13 +59,14 @@ def create_api() -> FastAPI:
         lifespan=run_lifespan,
     )
     add_error_handlers(app)
+    # Routers are matched in order, and nearly every request is a sync.
+    app.include_router(sync_router)
     app.include_router(health_router)
     app.include_router(auth_router)
     app.include_router(password_changes_router)
     app.include_router(registration_router)
     app.include_router(invitations_router)
     app.include_router(members_router)
-    app.include_router(sync_router)
     app.include_router(realtime_router)
     app.include_router(media_router)
     app.include_router(imports_router)

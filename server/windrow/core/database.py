@@ -1,6 +1,6 @@
 """The engine, and the one transaction of each request or command."""
 
-from collections.abc import Iterator
+from collections.abc import AsyncIterator, Iterator
 from contextlib import contextmanager
 from typing import Annotated
 
@@ -43,17 +43,17 @@ def get_session(request: Request) -> Iterator[Session]:
         yield session
 
 
-def get_snapshot_session(request: Request) -> Iterator[Session]:
-    with Session(request.app.state.snapshot_engine) as session, session.begin():
-        yield session
+async def get_snapshot_engine(request: Request) -> AsyncIterator[Engine]:
+    yield request.app.state.snapshot_engine
 
 
 # scope="function" commits before the response is sent, so a failed commit answers 500.
 SessionDependency = Annotated[Session, Depends(get_session, scope="function", max_concurrency=MAX_CONCURRENT_SESSIONS)]
 
-# Every query of this session reads the same snapshot.
-SnapshotSessionDependency = Annotated[
-    Session, Depends(get_snapshot_session, scope="function", max_concurrency=MAX_CONCURRENT_SESSIONS)
+# Every query of a session on this engine reads the same snapshot. The endpoint opens that session in its own thread,
+# which saves two thread switches per pull.
+SnapshotEngineDependency = Annotated[
+    Engine, Depends(get_snapshot_engine, scope="function", max_concurrency=MAX_CONCURRENT_SESSIONS)
 ]
 
 # For anonymous endpoints that hash a password, so that a burst of sign-ins cannot hold up pushes.

@@ -3,12 +3,13 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import String, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from windrow.core.schemas import Schema
 
 CHANNEL_NAME = "windrow_changes"
+NOTIFY_STATEMENT = select(func.pg_notify(CHANNEL_NAME, bindparam("payload", type_=String)))
 
 
 class ChangeScope(StrEnum):
@@ -28,4 +29,4 @@ class Announcement(Schema):
 def announce_change(session: Session, company_id: UUID, scope: ChangeScope) -> None:
     """Queue an announcement. PostgreSQL delivers it when the transaction commits."""
     announcement = Announcement(company_id=company_id, scope=scope)
-    session.execute(select(func.pg_notify(CHANNEL_NAME, announcement.model_dump_json())))
+    session.execute(NOTIFY_STATEMENT, {"payload": announcement.model_dump_json()})

@@ -4,15 +4,22 @@ import time
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import func, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.orm import Session
 
 from windrow.models import ChangeCounter, SyncedModel
 
+COUNTER_STATEMENT = select(ChangeCounter).where(ChangeCounter.company_id == bindparam("company_id"))
+LOCK_STATEMENT = COUNTER_STATEMENT.with_for_update().execution_options(populate_existing=True)
+
+
+def get_change_counter(session: Session, company_id: UUID) -> ChangeCounter:
+    return session.scalars(COUNTER_STATEMENT, {"company_id": company_id}).one()
+
 
 def lock_change_counter(session: Session, company_id: UUID) -> ChangeCounter:
     """Wait for the company's other writers. Call this before reading the records that the transaction changes."""
-    return session.get_one(ChangeCounter, company_id, with_for_update=True, populate_existing=True)
+    return session.scalars(LOCK_STATEMENT, {"company_id": company_id}).one()
 
 
 def stamp_record(counter: ChangeCounter, record: SyncedModel) -> None:

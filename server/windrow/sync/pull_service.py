@@ -5,13 +5,14 @@ from collections.abc import Mapping
 from dataclasses import replace
 from functools import cache
 
-from sqlalchemy import BigInteger, ScalarSelect, Select, bindparam, func, literal, select, union_all
+from sqlalchemy import BigInteger, ScalarSelect, Select, bindparam, func, select, union_all
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import Session
 
-from windrow.models import ChangeCounter, Membership
+from windrow.models import Membership
+from windrow.sync.counter import get_change_counter
 from windrow.sync.cursor import Cursor, decode_cursor, encode_cursor
-from windrow.sync.record_json import select_records
+from windrow.sync.record_json import render_constant, select_records
 from windrow.sync.tables import SYNCED_TABLES
 
 MAX_PAGE_RECORD_COUNT = 2_000
@@ -43,7 +44,7 @@ def select_page(can_view_costs: bool) -> Select[str, str, int]:
     page_end = select_page_end()
     table_selects = [
         select_records(table_name, can_view_costs)
-        .add_columns(literal(table_name).label("table_name"))
+        .add_columns(render_constant(table_name).label("table_name"))
         .where(table.model.change_number > page_start, table.model.change_number <= page_end)
         for table_name, table in SYNCED_TABLES.items()
     ]
@@ -51,7 +52,7 @@ def select_page(can_view_costs: bool) -> Select[str, str, int]:
     record_bytes = func.octet_length(changes.c.record_json)
     preceding_bytes = func.sum(record_bytes).over(order_by=changes.c.change_number, rows=(None, 0)) - record_bytes
     page = select(changes, preceding_bytes.label("preceding_bytes")).subquery()
-    records_json = func.string_agg(page.c.record_json, aggregate_order_by(literal(","), page.c.change_number))
+    records_json = func.string_agg(page.c.record_json, aggregate_order_by(render_constant(","), page.c.change_number))
     return (
         select(page.c.table_name, records_json, func.max(page.c.change_number))
         .where(page.c.preceding_bytes < bindparam("max_bytes"))
@@ -70,7 +71,7 @@ def format_page(records_json_by_table: Mapping[str, str], cursor: Cursor, has_mo
 
 def pull_page(session: Session, membership: Membership, since: str | None) -> str:
     """Return the JSON of the page after the cursor in since, or of the first page if that cursor is not valid."""
-    counter = session.get_one(ChangeCounter, membership.company_id)
+    counter = get_change_counter(session, membership.company_id)
     latest_cursor = Cursor(counter.restore_epoch, membership.can_view_costs, counter.change_number)
     cursor = decode_cursor(since or "", latest_cursor)
     if cursor == latest_cursor:

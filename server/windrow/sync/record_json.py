@@ -21,6 +21,7 @@ from sqlalchemy import (
     cast,
     func,
     inspect,
+    literal_column,
     null,
     select,
     true,
@@ -37,10 +38,16 @@ COST_ATTRIBUTES = {"cost_per_hour", "purchase_price", "cost_rates"}
 LINE_SCHEMAS: dict[str, type[Schema]] = {"time_lines": TimeLineRecord, "quantity_lines": QuantityLineRecord}
 
 
+def render_constant(text: str) -> ColumnElement[str]:
+    """Inline a constant of this package. psycopg parses each parameter of a long statement on every execution."""
+    return literal_column(f"'{text}'", Text)
+
+
 def render_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
     if isinstance(column.type, DateTime):
         # Connections use UTC, so the text is "2026-07-14 06:00:00+00".
-        return func.replace(func.replace(cast(column, Text), " ", "T"), "+00", "Z")
+        iso_text = func.replace(cast(column, Text), render_constant(" "), render_constant("T"))
+        return func.replace(iso_text, render_constant("+00"), render_constant("Z"))
     if isinstance(column.type, Numeric):
         return cast(column, Text)
     return column

@@ -1,8 +1,9 @@
 from fastapi import APIRouter, Response
+from sqlalchemy.orm import Session
 
 from windrow.auth.dependencies import AccessClaimsDependency, MembershipDependency
 from windrow.auth.service import authenticate_membership
-from windrow.core.database import SessionDependency, SnapshotSessionDependency
+from windrow.core.database import SessionDependency, SnapshotEngineDependency
 from windrow.core.limits import MAX_PUSH_BYTES
 from windrow.sync.pull_service import pull_page
 from windrow.sync.push_service import push_items
@@ -13,11 +14,11 @@ router = APIRouter(prefix="/sync", tags=["sync"], max_body_size=MAX_PUSH_BYTES)
 
 @router.get("/pull", response_model=PullResponse)
 def pull_changes(
-    claims: AccessClaimsDependency, session: SnapshotSessionDependency, since: str | None = None
+    claims: AccessClaimsDependency, engine: SnapshotEngineDependency, since: str | None = None
 ) -> Response:
     """Return the records that changed after the cursor in since, one page at a time."""
-    membership = authenticate_membership(session, claims)
-    page_json = pull_page(session, membership, since)
+    with Session(engine) as session, session.begin():
+        page_json = pull_page(session, authenticate_membership(session, claims), since)
     return Response(page_json, media_type="application/json", headers={"Cache-Control": "no-store"})
 
 
