@@ -38,11 +38,7 @@ export function useCamera({ focusBounds, size, insets, onUserMove }) {
 
   useAnimatedReaction(
     () => camera.get(),
-    (currentCamera, previousCamera) => {
-      if (previousCamera) {
-        scheduleOnRN(scheduleRedraw, currentCamera);
-      }
-    },
+    (currentCamera) => scheduleOnRN(scheduleRedraw, currentCamera),
   );
 
   function zoomBy(factor, focalPoint = getUncoveredCenter(size, insets)) {
