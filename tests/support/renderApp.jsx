@@ -95,6 +95,8 @@ export async function renderApp({
     server,
     membership,
 
+    syncNow: () => act(() => getSessionState().workspace.syncEngine.syncNow()),
+
     async restart() {
       await screen.unmountAsync();
       await waitFor(() => expect(getSessionState().isRestored).toBe(false));

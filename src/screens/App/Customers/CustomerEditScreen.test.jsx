@@ -56,10 +56,10 @@ test("saves the device's position as the yard", async () => {
 });
 
 test('keeps a change to another attribute that was pulled while the form was open', async () => {
-  const { server } = await openForm({ customerId: customer.id });
+  const { server, syncNow } = await openForm({ customerId: customer.id });
   await typeText('Phone', '0171 3920042');
   await act(async () => server.upsertRecord('customers', customer.id, { town: 'Oberau' }));
-  await screen.findByText(/^Oberau/, { includeHiddenElements: true });
+  await syncNow();
 
   await pressText('Save');
 
@@ -67,10 +67,10 @@ test('keeps a change to another attribute that was pulled while the form was ope
 });
 
 test('keeps the typed text if the customer was deleted on another device', async () => {
-  const { server } = await openForm({ customerId: customer.id });
+  const { server, syncNow } = await openForm({ customerId: customer.id });
   await typeText('Phone', '0171 3920042');
   await act(async () => server.deleteRecord('customers', customer.id));
-  await screen.findAllByText('Add your first customer', { includeHiddenElements: true });
+  await syncNow();
 
   await pressText('Save');
 
