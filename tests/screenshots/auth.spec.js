@@ -1,6 +1,6 @@
+import { captureScreen } from './captureScreen';
 import { pressButton } from '../support/browser/buttons';
 import { expect, test } from '../support/browser/fixtures';
-import { captureScreen } from './captureScreen';
 
 async function submitSignIn(device, t, { email, password }) {
   await device.page.getByLabel(t('auth:signIn.email'), { exact: true }).fill(email);

@@ -1,6 +1,6 @@
+import { captureScreen } from './captureScreen';
 import { pressButton } from '../support/browser/buttons';
 import { expect, test } from '../support/browser/fixtures';
-import { captureScreen } from './captureScreen';
 
 async function openMoreLink(device, label) {
   await device.openTab('more');

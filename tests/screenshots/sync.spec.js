@@ -1,12 +1,12 @@
 import { calculateBoundaryAttributes } from '@domain/geometry';
 
+import { captureScreen } from './captureScreen';
 import { pressButton } from '../support/browser/buttons';
 import { expect, test } from '../support/browser/fixtures';
 import { attachPhoto, editCustomer, openSyncStatus } from '../support/browser/syncActions';
 import { buildQuantityLine, SQUARE_CORNERS } from '../support/factories';
 import { buildRecordingWorkspace, buildWorkerEntry, customer, diesel, longMeadow } from '../support/recordingWorkspace';
 import { openSyncDevice } from '../support/syncDevice';
-import { captureScreen } from './captureScreen';
 
 const dieselLine = buildQuantityLine({ productId: diesel.id, quantity: '38.5' });
 const workEntry = buildWorkerEntry({ status: 'submitted', fieldIds: [longMeadow.id], quantityLines: [dieselLine] });

@@ -3,6 +3,7 @@ import { faPlane } from '@fortawesome/free-solid-svg-icons/faPlane';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/atoms/Button';
+import { Row } from '@components/atoms/Row';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { LoadingState } from '@components/molecules/LoadingState';
 import { Screen } from '@components/organisms/Screen';
@@ -27,16 +28,18 @@ export function DownloadScreen({ navigation }) {
       title={t('appName')}
       maxWidth={sizes.formWidth}
       footer={
-        <>
+        <Row align="stretch">
           {session.memberships?.length > 1 && (
             <Button
               label={t('more:links.CompanySwitch')}
               variant="tonal"
+              size="medium"
+              flex={1}
               onPress={() => navigation.navigate('CompanySwitch')}
             />
           )}
-          <Button label={t('signOut.action')} variant="neutral" onPress={signOut} />
-        </>
+          <Button label={t('signOut.action')} variant="neutral" size="medium" flex={1} onPress={signOut} />
+        </Row>
       }
     >
       {lastErrorCode && !isSyncing ? (
