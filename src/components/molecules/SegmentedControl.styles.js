@@ -15,6 +15,7 @@ export const createStyles = (colors) =>
       flexGrow: 1,
       justifyContent: 'center',
       maxWidth: '100%',
+      minWidth: 44,
       minHeight: 42,
       paddingHorizontal: spacing.sm,
       borderRadius: radius.control,
