@@ -7,7 +7,7 @@ import { Row } from '../atoms/Row';
 export function SheetHeader({ title, action }) {
   return (
     <Row justify="space-between" style={{ minHeight: sizes.touchTarget }}>
-      <AppText role="heading" variant="title" numberOfLines={2}>
+      <AppText role="heading" variant="title" numberOfLines={2} style={{ flex: 1 }}>
         {title}
       </AppText>
       {action && <Button variant="text" size="medium" {...action} />}

@@ -2,8 +2,8 @@ import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { useTranslation } from 'react-i18next';
 
 import { FieldThumbnail } from '@components/atoms/FieldThumbnail';
-import { Icon } from '@components/atoms/Icon';
-import { ListRow } from '@components/molecules/ListRow';
+import { Pill } from '@components/atoms/Pill';
+import { StatusRow } from '@components/molecules/StatusRow';
 import { useFormatters } from '@context/FormattersContext';
 import { useRecords } from '@hooks/useRecords';
 import { joinDetails } from '@i18n/joinDetails';
@@ -19,11 +19,17 @@ export function DeliveryRow({ delivery }) {
   const workEntry = records.workEntries.get(delivery.recordId);
 
   return (
-    <ListRow
+    <StatusRow
       title={title}
       subtitle={joinDetails([title !== typeLabel && typeLabel, formatDateTime(delivery.deliveredAt)])}
       leading={<FieldThumbnail {...thumbnailProps} />}
-      trailing={workEntry ? <WorkEntryStatusPill workEntry={workEntry} /> : <Icon icon={faCheck} color="primary" />}
+      pill={
+        workEntry ? (
+          <WorkEntryStatusPill workEntry={workEntry} />
+        ) : (
+          <Pill label={t('record:states.received')} icon={faCheck} tone="info" />
+        )
+      }
     />
   );
 }

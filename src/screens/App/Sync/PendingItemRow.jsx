@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@components/atoms/AppText';
 import { FieldThumbnail } from '@components/atoms/FieldThumbnail';
 import { Pill } from '@components/atoms/Pill';
-import { ListRow } from '@components/molecules/ListRow';
+import { StatusRow } from '@components/molecules/StatusRow';
 import { useFormatters } from '@context/FormattersContext';
 import { useRecords } from '@hooks/useRecords';
 import { joinDetails } from '@i18n/joinDetails';
@@ -20,11 +20,11 @@ export function PendingItemRow({ syncItem, syncItems }) {
   const attemptsKey = syncItem.lastError?.code === 'network_error' ? 'attempts.offline' : 'attempts.server';
 
   return (
-    <ListRow
+    <StatusRow
       title={title}
       subtitle={joinDetails([typeLabel, syncItem.op === 'delete' && t('deletion'), formatDateTime(syncItem.changedAt)])}
       leading={<FieldThumbnail {...thumbnailProps} />}
-      trailing={<Pill label={t('record:states.pending')} tone="warning" />}
+      pill={<Pill label={t('record:states.pending')} tone="warning" />}
     >
       {waitingReason && (
         <AppText variant="caption" color="warning">
@@ -36,6 +36,6 @@ export function PendingItemRow({ syncItem, syncItems }) {
           {t(attemptsKey, { count: syncItem.attempts })}
         </AppText>
       )}
-    </ListRow>
+    </StatusRow>
   );
 }
