@@ -1,5 +1,5 @@
 import { findBoundaryError } from '@domain/boundaries';
-import { getSeasonRange, isDateInRange, toCalendarDate } from '@domain/calendarDates';
+import { getSeasonRange, isDateInRange, convertToCalendarDate } from '@domain/calendarDates';
 import { CUSTOMER_STATUSES, getCustomerStatusById } from '@domain/customerStatus';
 import { findFieldsWithinRadius } from '@domain/fieldIndex';
 import { convertToPosition, findFieldAtPosition } from '@domain/geometry';
@@ -114,7 +114,8 @@ describe.each([new Date(2027, 0, 1, 0, 5), new Date(2026, 2, 30, 6, 0), new Date
 
     test('records no work in the future', () => {
       const futureEntries = workEntries.filter(
-        ({ date, timeLines }) => date > toCalendarDate(now) || timeLines.some(({ endAt }) => new Date(endAt) > now),
+        ({ date, timeLines }) =>
+          date > convertToCalendarDate(now) || timeLines.some(({ endAt }) => new Date(endAt) > now),
       );
 
       expect(futureEntries).toEqual([]);

@@ -3,7 +3,7 @@ import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
 /** Returns the local calendar date (YYYY-MM-DD) of an instant. */
-export function toCalendarDate(instant) {
+export function convertToCalendarDate(instant) {
   return formatISO(instant, { representation: 'date' });
 }
 
@@ -17,7 +17,7 @@ export function getYearAndMonth(calendarDate) {
 }
 
 export function addCalendarDays(calendarDate, dayCount) {
-  return toCalendarDate(addDays(parseCalendarDate(calendarDate), dayCount));
+  return convertToCalendarDate(addDays(parseCalendarDate(calendarDate), dayCount));
 }
 
 /** Returns the first and the last calendar date of the twelve-month season that contains instant. */
@@ -25,8 +25,8 @@ export function getSeasonRange(instant, seasonStartMonth) {
   const monthIndex = seasonStartMonth - 1;
   const startYear = instant.getMonth() >= monthIndex ? instant.getFullYear() : instant.getFullYear() - 1;
   return {
-    startDate: toCalendarDate(new Date(startYear, monthIndex, 1)),
-    endDate: toCalendarDate(new Date(startYear + 1, monthIndex, 0)),
+    startDate: convertToCalendarDate(new Date(startYear, monthIndex, 1)),
+    endDate: convertToCalendarDate(new Date(startYear + 1, monthIndex, 0)),
   };
 }
 

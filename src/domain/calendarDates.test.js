@@ -1,7 +1,7 @@
-import { addCalendarDays, getSeasonRange, parseCalendarDate, toCalendarDate } from './calendarDates';
+import { addCalendarDays, getSeasonRange, parseCalendarDate, convertToCalendarDate } from './calendarDates';
 
-test('toCalendarDate returns the local day, not the UTC day', () => {
-  expect(toCalendarDate('2026-07-31T22:30:00Z')).toBe('2026-08-01');
+test('convertToCalendarDate returns the local day, not the UTC day', () => {
+  expect(convertToCalendarDate('2026-07-31T22:30:00Z')).toBe('2026-08-01');
 });
 
 test('parseCalendarDate returns local midnight', () => {

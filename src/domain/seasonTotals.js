@@ -1,6 +1,6 @@
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 
-import { getYearAndMonth, parseCalendarDate, toCalendarDate } from './calendarDates';
+import { getYearAndMonth, parseCalendarDate, convertToCalendarDate } from './calendarDates';
 import { groupBy } from './collections';
 import { calculateTotals, sumTotals } from './pricing';
 
@@ -13,7 +13,7 @@ export function calculateSeasonTotals(records, workEntries, { startDate, endDate
   const monthStarts = eachMonthOfInterval({ start: parseCalendarDate(startDate), end: parseCalendarDate(endDate) });
   const months = monthStarts.map((monthStart) => ({
     monthNumber: monthStart.getMonth() + 1,
-    ...calculateTotals(records, workEntriesByMonth.get(getYearAndMonth(toCalendarDate(monthStart))) ?? []),
+    ...calculateTotals(records, workEntriesByMonth.get(getYearAndMonth(convertToCalendarDate(monthStart))) ?? []),
   }));
   return { totals: sumTotals(months), months };
 }

@@ -6,7 +6,7 @@ import { isOpen } from './timeLines';
 
 // A timer is an open time line. Its whole state is in the line, in whole seconds, so it survives a restart.
 
-function toInstant(unixTime) {
+function convertToInstant(unixTime) {
   return fromUnixTime(unixTime).toISOString();
 }
 
@@ -47,13 +47,13 @@ export function calculateElapsedSeconds(timeLine, now) {
 }
 
 export function startTimer({ id, kind, resourceId }, now) {
-  const startAt = toInstant(getUnixTime(now));
+  const startAt = convertToInstant(getUnixTime(now));
   return { id, kind, resourceId, startAt, endAt: null, pauseMinutes: 0, pausedAt: null, pauseRemainderSeconds: 0 };
 }
 
 /** Returns timeLine itself unless it is running. */
 export function pauseTimer(timeLine, now) {
-  return isRunning(timeLine) ? { ...timeLine, pausedAt: toInstant(getCountedTime(timeLine, now)) } : timeLine;
+  return isRunning(timeLine) ? { ...timeLine, pausedAt: convertToInstant(getCountedTime(timeLine, now)) } : timeLine;
 }
 
 /** Returns timeLine itself unless it is paused. */
@@ -72,5 +72,7 @@ export function resumeTimer(timeLine, now) {
 
 /** Ends a running timer at now and a paused one at its pausedAt. Returns a closed timeLine itself. */
 export function stopTimer(timeLine, now) {
-  return isOpen(timeLine) ? { ...timeLine, endAt: toInstant(getCountedTime(timeLine, now)), pausedAt: null } : timeLine;
+  return isOpen(timeLine)
+    ? { ...timeLine, endAt: convertToInstant(getCountedTime(timeLine, now)), pausedAt: null }
+    : timeLine;
 }

@@ -1,7 +1,7 @@
 import memoize from 'memoize-one';
 
 import { AppError } from './AppError';
-import { toCalendarDate } from './calendarDates';
+import { convertToCalendarDate } from './calendarDates';
 import { compareStrings, findByIds } from './collections';
 import { canEditWorkEntry } from './permissions';
 import { getWorkEntriesByStatus } from './recordIndexes';
@@ -47,7 +47,7 @@ export function getFirstStartAt(timeLines) {
 
 /** Returns the local date of the earliest start of timeLines, or fallbackDate without a line. */
 export function getStartDate(timeLines, fallbackDate) {
-  return timeLines.length === 0 ? fallbackDate : toCalendarDate(getFirstStartAt(timeLines));
+  return timeLines.length === 0 ? fallbackDate : convertToCalendarDate(getFirstStartAt(timeLines));
 }
 
 /**

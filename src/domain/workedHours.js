@@ -1,13 +1,13 @@
 import { daysInWeek, millisecondsInMinute } from 'date-fns/constants';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
-import { addCalendarDays, parseCalendarDate, toCalendarDate } from './calendarDates';
+import { addCalendarDays, parseCalendarDate, convertToCalendarDate } from './calendarDates';
 import { compareStrings, groupBy } from './collections';
 import { calculateCoveredMilliseconds, calculateMinutes, getSpan, isOpen, sumMinutes } from './timeLines';
 
 /** Returns the calendar date of the Monday of the week that contains calendarDate. */
 export function getWeekStartDate(calendarDate) {
-  return toCalendarDate(startOfISOWeek(parseCalendarDate(calendarDate)));
+  return convertToCalendarDate(startOfISOWeek(parseCalendarDate(calendarDate)));
 }
 
 /**
@@ -54,7 +54,7 @@ function listLinesNearWeek(workEntries, resourceId, weekStartDate) {
  */
 export function calculateWeekHours(workEntries, resourceId, weekStartDate) {
   const linesByDate = groupBy(listLinesNearWeek(workEntries, resourceId, weekStartDate), ({ timeLine }) =>
-    toCalendarDate(timeLine.startAt),
+    convertToCalendarDate(timeLine.startAt),
   );
   const days = Array.from({ length: daysInWeek }, (_, dayIndex) => {
     const date = addCalendarDays(weekStartDate, dayIndex);
@@ -71,10 +71,10 @@ export function listDailyMinutes(workEntries, kind) {
   const timeLines = workEntries
     .flatMap((workEntry) => workEntry.timeLines)
     .filter((timeLine) => timeLine.kind === kind && !isOpen(timeLine));
-  const groups = groupBy(timeLines, ({ resourceId, startAt }) => `${resourceId} ${toCalendarDate(startAt)}`);
+  const groups = groupBy(timeLines, ({ resourceId, startAt }) => `${resourceId} ${convertToCalendarDate(startAt)}`);
   return [...groups.values()].map((group) => ({
     resourceId: group[0].resourceId,
-    date: toCalendarDate(group[0].startAt),
+    date: convertToCalendarDate(group[0].startAt),
     minutes: sumWorkedMinutes(group),
   }));
 }

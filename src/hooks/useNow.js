@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { usePlatform } from '@context/PlatformContext';
-import { toCalendarDate } from '@domain/calendarDates';
+import { convertToCalendarDate } from '@domain/calendarDates';
 
 const MINUTE_MS = 60_000;
 
@@ -24,5 +24,5 @@ export function useNow(intervalMs = MINUTE_MS) {
 }
 
 export function useToday() {
-  return toCalendarDate(useNow());
+  return convertToCalendarDate(useNow());
 }

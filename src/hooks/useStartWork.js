@@ -1,6 +1,6 @@
 import { usePlatform } from '@context/PlatformContext';
 import { useWorkspace } from '@context/WorkspaceContext';
-import { toCalendarDate } from '@domain/calendarDates';
+import { convertToCalendarDate } from '@domain/calendarDates';
 import { hasOpenTimer } from '@domain/timers';
 import { findContinuedDraft, listDrafts } from '@domain/workEntryRules';
 import { createTimerRepository } from '@repositories/timerRepository';
@@ -30,7 +30,7 @@ export function useStartWork(navigate) {
     runAction(async () => {
       await replica.loadWorkEntries();
       const drafts = listDrafts(replica.getRecords().workEntries, userId);
-      const continuedDraft = findContinuedDraft(drafts, target, toCalendarDate(new Date()));
+      const continuedDraft = findContinuedDraft(drafts, target, convertToCalendarDate(new Date()));
       const stoppedWorkEntryIds = await confirmWorkSwitch(continuedDraft?.id);
       if (stoppedWorkEntryIds) {
         const workEntryId = await timerRepository.startWork(target, stoppedWorkEntryIds);

@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
-import { parseCalendarDate, toCalendarDate } from '@domain/calendarDates';
+import { parseCalendarDate, convertToCalendarDate } from '@domain/calendarDates';
 
 const DATE_FORMATS = {
   dayAndMonth: { day: 'numeric', month: 'short' },
@@ -44,7 +44,7 @@ export function createDateFormatters({ locale, t }) {
   }
 
   function formatDateTime(instant) {
-    return `${formatRelativeDate(toCalendarDate(instant))}, ${formatTime(instant)}`;
+    return `${formatRelativeDate(convertToCalendarDate(instant))}, ${formatTime(instant)}`;
   }
 
   function formatTimeAgo(instant, now) {

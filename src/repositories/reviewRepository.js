@@ -5,7 +5,7 @@ import { getPricingLookups } from '@domain/pricing';
 import { parseAttributes } from '@domain/schemas/attributeSchemas';
 import { reviewNoteSchema } from '@domain/schemas/reviewNoteSchema';
 import { hasEqualValues } from '@sync/attributeValues';
-import { toPayload } from '@sync/recordAttributes';
+import { convertToPayload } from '@sync/recordAttributes';
 
 import { buildUpsert } from './changes';
 import { getExistingRecord } from './existingRecord';
@@ -27,7 +27,7 @@ function getWorkEntryWithStatus(records, workEntryId, expectedStatus) {
 
 function buildAcceptChange(records, reviewedWorkEntry) {
   const workEntry = getWorkEntryWithStatus(records, reviewedWorkEntry.id, 'submitted');
-  if (!hasEqualValues(toPayload(workEntry), toPayload(reviewedWorkEntry))) {
+  if (!hasEqualValues(convertToPayload(workEntry), convertToPayload(reviewedWorkEntry))) {
     throw new AppError('review:errors.entryChanged', `work entry id=${workEntry.id} differs from the reviewed one`);
   }
   checkNotInvoiced(getExistingRecord(records, 'orders', workEntry.orderId));

@@ -1,4 +1,4 @@
-import { toCalendarDate } from '@domain/calendarDates';
+import { convertToCalendarDate } from '@domain/calendarDates';
 import { listStartableResources } from '@domain/prefilledLines';
 import { isOpen } from '@domain/timeLines';
 import { pauseTimer, resumeTimer, startTimer, stopTimer } from '@domain/timers';
@@ -46,7 +46,7 @@ export function createTimerRepository({ replica, createId, getNow, getMembership
       const { userId } = getMembership();
       let workEntryId;
       await replica.write((records) => {
-        const draft = findContinuedDraft(listDrafts(records.workEntries, userId), target, toCalendarDate(now));
+        const draft = findContinuedDraft(listDrafts(records.workEntries, userId), target, convertToCalendarDate(now));
         const newAttributes = draft ? {} : buildDraftAttributes(records, target, now);
         const workEntry = draft ?? { ...newAttributes, id: createId(), createdBy: userId };
         const startAttributes = buildStartAttributes(workEntry, listStartableResources(records, workEntry), now);

@@ -1,5 +1,5 @@
 import { AppError } from '@domain/AppError';
-import { toCalendarDate } from '@domain/calendarDates';
+import { convertToCalendarDate } from '@domain/calendarDates';
 import { findByIds } from '@domain/collections';
 import { MAX_LINE_COUNT } from '@domain/limits';
 import { parseAttributes } from '@domain/schemas/attributeSchemas';
@@ -40,7 +40,7 @@ export function buildDraftAttributes(records, { orderId, fieldId }, now) {
     orderId,
     fieldIds: fields.map((field) => field.id),
     areaHa: sumAreas(fields).toFixed(),
-    date: toCalendarDate(now),
+    date: convertToCalendarDate(now),
     status: 'draft',
     timeLines: [],
     quantityLines: [],

@@ -1,6 +1,6 @@
 import { isConflicting } from './merge';
 import { applyPatch, createPatch, isEmptyPatch, mergePatch } from './patches';
-import { toPayload } from './recordAttributes';
+import { convertToPayload } from './recordAttributes';
 import { isCreate, isLockedByAcceptance } from './syncItems';
 
 /**
@@ -79,7 +79,7 @@ export function applyResolution({ type, syncItem, theirRecord }, resolution) {
     return null;
   }
   if (type === 'i_deleted' || type === 'acceptance_outdated') {
-    return { ...syncItem, baseValues: toPayload(theirRecord) };
+    return { ...syncItem, baseValues: convertToPayload(theirRecord) };
   }
   const patch = createPatch(syncItem.table, theirRecord, mergePatch(theirRecord, syncItem, resolution).values);
   if (type === 'both_edited' && isEmptyPatch(patch)) {

@@ -7,7 +7,7 @@ import { pickValues } from './attributeValues';
 import { canCoalesce, coalesceItems } from './coalesce';
 import { getMergeUnits } from './merge';
 import { createPatch, isEmptyPatch } from './patches';
-import { toPayload } from './recordAttributes';
+import { convertToPayload } from './recordAttributes';
 import { applySyncItems, createSyncItem, isCreate, isUpload } from './syncItems';
 
 /**
@@ -51,12 +51,12 @@ function pickShortUnits(table, values) {
 function describeChange(change, record, context) {
   const { table, op, payload, baseRecord } = change;
   if (op === 'delete') {
-    return record && !record.deletedAt ? { kind: 'delete', baseValues: toPayload(baseRecord ?? record) } : null;
+    return record && !record.deletedAt ? { kind: 'delete', baseValues: convertToPayload(baseRecord ?? record) } : null;
   }
   if (!record) {
-    return { kind: isUpload(change) ? 'upload' : 'create', payload: toPayload(payload) };
+    return { kind: isUpload(change) ? 'upload' : 'create', payload: convertToPayload(payload) };
   }
-  const seenValues = toPayload(baseRecord ?? record);
+  const seenValues = convertToPayload(baseRecord ?? record);
   const patch = createPatch(table, seenValues, payload);
   if (isEmptyPatch(patch)) {
     return null;

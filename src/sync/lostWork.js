@@ -2,13 +2,13 @@ import { getSyncItemsByRecordId } from '@domain/syncStates';
 import { TABLES } from '@domain/tables';
 
 import { createPatch, isEmptyPatch } from './patches';
-import { toPayload } from './recordAttributes';
+import { convertToPayload } from './recordAttributes';
 import { listReferencedIds } from './references';
 import { createSyncItem, MEDIA_TABLE, renewSyncItem } from './syncItems';
 
 /** Returns the author's part of an entry. A lost acceptance is for the office to repeat. */
 function getAuthoredValues(workEntry, serverEntry) {
-  const { billingRates, costRates, reviewNote, ...values } = toPayload(workEntry);
+  const { billingRates, costRates, reviewNote, ...values } = convertToPayload(workEntry);
   const isAcceptanceLost = values.status === 'accepted' && serverEntry?.status !== 'accepted';
   return isAcceptanceLost ? { ...values, status: 'submitted' } : values;
 }
@@ -22,7 +22,7 @@ function describeEntryRepair(workEntry, serverEntry) {
     return null;
   }
   if (workEntry.deletedAt) {
-    return { kind: 'delete', baseValues: toPayload(serverEntry) };
+    return { kind: 'delete', baseValues: convertToPayload(serverEntry) };
   }
   const patch = createPatch('workEntries', serverEntry, getAuthoredValues(workEntry, serverEntry));
   return isEmptyPatch(patch) && !serverEntry.deletedAt ? null : { kind: 'update', ...patch };
@@ -58,7 +58,7 @@ function createParentItems(syncItems, getServerRecord, context) {
     const record = table && context.getConfirmedRecord(table, recordId);
     if (record && !getServerRecord(table, recordId) && canRecreate(table, record, context.role)) {
       // The entries of a lost order return as submitted, so the order cannot stay invoiced.
-      const payload = toPayload(record.status === 'invoiced' ? { ...record, status: 'done' } : record);
+      const payload = convertToPayload(record.status === 'invoiced' ? { ...record, status: 'done' } : record);
       parentItems.push(createSyncItem({ kind: 'recreate', table, recordId, payload }, context));
       listReferencedIds(payload).forEach((id) => neededIds.add(id));
     }

@@ -1,8 +1,8 @@
-import { toCalendarDate } from '@domain/calendarDates';
+import { convertToCalendarDate } from '@domain/calendarDates';
 import { indexById } from '@domain/collections';
 import { isOpen } from '@domain/timeLines';
 
-import { toPayload } from './recordAttributes';
+import { convertToPayload } from './recordAttributes';
 import { createSyncItem, isLockedByAcceptance } from './syncItems';
 
 /**
@@ -21,11 +21,11 @@ export function splitOffOpenTimers(syncItem, workEntry, context) {
     return { remainingItem: syncItem };
   }
 
-  const draft = toPayload({
+  const draft = convertToPayload({
     orderId: workEntry.orderId,
     fieldIds: workEntry.fieldIds,
     areaHa: '0',
-    date: toCalendarDate(addedLines[0].startAt),
+    date: convertToCalendarDate(addedLines[0].startAt),
     status: 'draft',
     timeLines: addedLines,
   });
@@ -34,6 +34,6 @@ export function splitOffOpenTimers(syncItem, workEntry, context) {
       { kind: 'create', table: 'workEntries', recordId: context.createId(), payload: draft },
       context,
     ),
-    remainingItem: { ...syncItem, payload: toPayload({ ...payload, status: undefined, timeLines: knownLines }) },
+    remainingItem: { ...syncItem, payload: convertToPayload({ ...payload, status: undefined, timeLines: knownLines }) },
   };
 }

@@ -1,6 +1,6 @@
 import { pickChangedValues, pickValues } from './attributeValues';
 import { getMergeUnits, mergeValues } from './merge';
-import { toPayload } from './recordAttributes';
+import { convertToPayload } from './recordAttributes';
 
 /**
  * @typedef {object} Patch
@@ -10,8 +10,8 @@ import { toPayload } from './recordAttributes';
 
 /** Returns the Patch that gives baseRecord the attributes in values. */
 export function createPatch(table, baseRecord, values) {
-  const basePayload = toPayload(baseRecord);
-  const payload = pickChangedValues(toPayload(values), basePayload);
+  const basePayload = convertToPayload(baseRecord);
+  const payload = pickChangedValues(convertToPayload(values), basePayload);
   const attributeNames = [...getMergeUnits(table, Object.keys(payload)).values()].flat();
   return { payload, baseValues: pickValues(basePayload, attributeNames) };
 }
@@ -22,7 +22,7 @@ export function isEmptyPatch({ payload }) {
 
 /** Merges a patch, as mine, with record, as theirs. See mergeValues. */
 export function mergePatch(record, { table, payload, baseValues }, resolution) {
-  const sides = { base: baseValues, mine: { ...baseValues, ...payload }, theirs: toPayload(record) };
+  const sides = { base: baseValues, mine: { ...baseValues, ...payload }, theirs: convertToPayload(record) };
   return mergeValues(table, sides, resolution);
 }
 

@@ -53,7 +53,7 @@ function omitAttributes(values, omittedNames) {
 }
 
 /** Returns values without the attributes that a push may not hold, and with the defaults of each line. */
-export function toPayload(values) {
+export function convertToPayload(values) {
   const payload = omitAttributes(values, SERVER_SET_ATTRIBUTES);
   for (const [listName, defaults] of Object.entries(LINE_DEFAULTS)) {
     payload[listName] &&= payload[listName].map((line) => ({

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useFormatters } from '@context/FormattersContext';
 import { usePlatform } from '@context/PlatformContext';
-import { parseCalendarDate, toCalendarDate } from '@domain/calendarDates';
+import { parseCalendarDate, convertToCalendarDate } from '@domain/calendarDates';
 
 import { SelectInput } from './SelectInput';
 
@@ -15,7 +15,7 @@ export function DateInput({ label, value, isClearable = false, onChange, ...sele
 
   function handleConfirm(date) {
     setPickerDate(null);
-    onChange(toCalendarDate(date));
+    onChange(convertToCalendarDate(date));
   }
 
   return (

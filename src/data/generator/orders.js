@@ -1,4 +1,4 @@
-import { addCalendarDays, toCalendarDate } from '@domain/calendarDates';
+import { addCalendarDays, convertToCalendarDate } from '@domain/calendarDates';
 
 import { createWorkEntryBuilder } from './workEntries';
 
@@ -21,7 +21,7 @@ function buildOrder({ buildRecord, language, now }, masterData, plan, fields) {
     customerId: farm.customer.id,
     taskTemplateId: masterData.taskTemplates[template].id,
     fieldIds: fields.map((field) => field.id),
-    plannedDate: dayOffset === null ? null : addCalendarDays(toCalendarDate(now), dayOffset),
+    plannedDate: dayOffset === null ? null : addCalendarDays(convertToCalendarDate(now), dayOffset),
     status,
     notes: notes?.[language] ?? null,
   });

@@ -1,6 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
-import { toCalendarDate } from '@domain/calendarDates';
+import { convertToCalendarDate } from '@domain/calendarDates';
 import { indexById } from '@domain/collections';
 import { freezeRates } from '@domain/frozenRates';
 
@@ -80,7 +80,7 @@ export function createWorkEntryBuilder(context, masterData) {
       createdBy: masterData.memberships[author].userId,
       fieldIds: [field.id],
       areaHa: areaHa.toFixed(2),
-      date: toCalendarDate(timeLines[0].startAt),
+      date: convertToCalendarDate(timeLines[0].startAt),
       status,
       notes: notes?.[language] ?? null,
       photoIds: [],

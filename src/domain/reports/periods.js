@@ -5,18 +5,21 @@ import { subMonths } from 'date-fns/subMonths';
 import { subWeeks } from 'date-fns/subWeeks';
 import { subYears } from 'date-fns/subYears';
 
-import { addCalendarDays, getSeasonRange, toCalendarDate } from '../calendarDates';
+import { addCalendarDays, getSeasonRange, convertToCalendarDate } from '../calendarDates';
 import { getWeekStartDate } from '../workedHours';
 
 /** @typedef {{ key: string, startDate: string, endDate: string }} Period Both calendar dates are inclusive. */
 
 function getWeekRange(instant) {
-  const startDate = getWeekStartDate(toCalendarDate(instant));
+  const startDate = getWeekStartDate(convertToCalendarDate(instant));
   return { startDate, endDate: addCalendarDays(startDate, daysInWeek - 1) };
 }
 
 function getMonthRange(instant) {
-  return { startDate: toCalendarDate(startOfMonth(instant)), endDate: toCalendarDate(endOfMonth(instant)) };
+  return {
+    startDate: convertToCalendarDate(startOfMonth(instant)),
+    endDate: convertToCalendarDate(endOfMonth(instant)),
+  };
 }
 
 const RANGE_GETTERS = {

@@ -5,14 +5,17 @@ import { AppText } from '@components/atoms/AppText';
 import { IconTile } from '@components/atoms/IconTile';
 import { ListRow } from '@components/molecules/ListRow';
 import { useFormatters } from '@context/FormattersContext';
-import { toCalendarDate } from '@domain/calendarDates';
+import { convertToCalendarDate } from '@domain/calendarDates';
 import { useNow } from '@hooks/useNow';
 
 export function InvitationRow({ invitation, isExpanded = false, onPress }) {
   const { t } = useTranslation('account');
   const { formatDate } = useFormatters();
   const isExpired = new Date(invitation.expiresAt) <= useNow();
-  const parameters = { role: t(`roles.${invitation.role}`), date: formatDate(toCalendarDate(invitation.expiresAt)) };
+  const parameters = {
+    role: t(`roles.${invitation.role}`),
+    date: formatDate(convertToCalendarDate(invitation.expiresAt)),
+  };
 
   return (
     <ListRow

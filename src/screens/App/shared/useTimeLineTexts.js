@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@context/FormattersContext';
-import { toCalendarDate } from '@domain/calendarDates';
+import { convertToCalendarDate } from '@domain/calendarDates';
 import { getClockChangeMinutes, isOpen } from '@domain/timeLines';
 import { isPaused } from '@domain/timers';
 
@@ -11,7 +11,7 @@ export function useTimeLineTexts() {
   const { formatDate, formatDuration, formatTime } = useFormatters();
 
   function formatInstant(instant, impliedDate) {
-    const date = toCalendarDate(instant);
+    const date = convertToCalendarDate(instant);
     return date === impliedDate ? formatTime(instant) : `${formatDate(date)}, ${formatTime(instant)}`;
   }
 
@@ -19,10 +19,10 @@ export function useTimeLineTexts() {
   function formatSpan(timeLine, entryDate) {
     const { startAt, endAt, pausedAt } = timeLine;
     if (isOpen(timeLine)) {
-      const time = formatInstant(pausedAt ?? startAt, toCalendarDate(new Date()));
+      const time = formatInstant(pausedAt ?? startAt, convertToCalendarDate(new Date()));
       return t(isPaused(timeLine) ? 'time.pausedSince' : 'time.since', { time });
     }
-    return `${formatInstant(startAt, entryDate)} – ${formatInstant(endAt, toCalendarDate(startAt))}`;
+    return `${formatInstant(startAt, entryDate)} – ${formatInstant(endAt, convertToCalendarDate(startAt))}`;
   }
 
   function formatPause({ pauseMinutes }) {

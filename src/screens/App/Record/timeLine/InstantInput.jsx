@@ -12,7 +12,7 @@ import { Touchable } from '@components/atoms/Touchable';
 import { useFormatters } from '@context/FormattersContext';
 import { usePlatform } from '@context/PlatformContext';
 import { useStyles } from '@context/ThemeContext';
-import { toCalendarDate } from '@domain/calendarDates';
+import { convertToCalendarDate } from '@domain/calendarDates';
 
 import { createStyles } from './InstantInput.styles';
 
@@ -30,7 +30,7 @@ export function InstantInput({ timeLabel, dateLabel, value, isInvalid, onChangeT
   const styles = useStyles(createStyles);
   const [picker, setPicker] = useState(null);
   const timeText = value ? formatTime(value) : t('timeLine.stillRunning');
-  const dateText = value && formatRelativeDate(toCalendarDate(value));
+  const dateText = value && formatRelativeDate(convertToCalendarDate(value));
 
   function openPicker(mode, title) {
     setPicker({ mode, title, value: value ? new Date(value) : new Date() });
