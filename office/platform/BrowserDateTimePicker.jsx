@@ -1,7 +1,7 @@
 import { DateTimeDialog } from '@components/organisms/DateTimeDialog';
 import { useFormatters } from '@context/FormattersContext';
 import { useTheme } from '@context/ThemeContext';
-import { toCalendarDate } from '@domain/calendarDates';
+import { convertToCalendarDate } from '@domain/calendarDates';
 import { useState } from 'react';
 
 import { createInputStyle } from './BrowserDateTimePicker.styles';
@@ -15,7 +15,7 @@ export function BrowserDateTimePicker({ mode, title, value, onConfirm, onDismiss
   const { formatFullDate } = useFormatters();
   const [selectedValue, setSelectedValue] = useState(value);
   // The input orders day and month by the browser's language, which can differ from the app's.
-  const dateText = mode === 'date' ? formatFullDate(toCalendarDate(selectedValue ?? value)) : undefined;
+  const dateText = mode === 'date' ? formatFullDate(convertToCalendarDate(selectedValue ?? value)) : undefined;
 
   function handleChange({ target }) {
     setSelectedValue(target.validity.valid ? parseDateTimeText(target.value, mode, value) : null);

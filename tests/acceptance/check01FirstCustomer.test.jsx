@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, renderApp } from '../support/renderApp';
-import { pressText, typeText } from '../support/userEvents';
+import { openTab, renderApp } from '@tests/support/renderApp';
+import { pressText, typeText } from '@tests/support/userEvents';
 
 async function openEmptyCustomerList() {
   await renderApp({ session: 'owner' });

@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildCustomer, SQUARE_CORNERS } from '../support/factories';
-import { buildPinField } from '../support/fieldGeometry';
-import { tapMap } from '../support/mapDriver';
-import { makeMapReady } from '../support/phone/phoneControls';
-import { openTab, renderApp } from '../support/renderApp';
-import { pressText, typeText } from '../support/userEvents';
+import { buildCustomer, SQUARE_CORNERS } from '@tests/support/factories';
+import { buildPinField } from '@tests/support/fieldGeometry';
+import { tapMap } from '@tests/support/mapDriver';
+import { makeMapReady } from '@tests/support/phone/phoneControls';
+import { openTab, renderApp } from '@tests/support/renderApp';
+import { pressText, typeText } from '@tests/support/userEvents';
 
 async function drawSquare() {
   const customer = buildCustomer();

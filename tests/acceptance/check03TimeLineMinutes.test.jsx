@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pickTimes, renderEntry } from '../support/recordingSteps';
-import { pressLabel, pressText, typeText } from '../support/userEvents';
+import { pickTimes, renderEntry } from '@tests/support/recordingSteps';
+import { pressLabel, pressText, typeText } from '@tests/support/userEvents';
 
 test('a staff line from 08:00 to 10:17 with a 12 minute pause shows 125 minutes', async () => {
   await renderEntry();

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildMachine, buildTaskTemplate } from '../support/factories';
-import { pickTimes, renderRecordTab } from '../support/recordingSteps';
-import { order } from '../support/recordingWorkspace';
-import { pressLabel, pressText } from '../support/userEvents';
+import { buildMachine, buildTaskTemplate } from '@tests/support/factories';
+import { pickTimes, renderRecordTab } from '@tests/support/recordingSteps';
+import { order } from '@tests/support/recordingWorkspace';
+import { pressLabel, pressText } from '@tests/support/userEvents';
 
 test('90 machine minutes at 40 per hour, on a task at 60 per hour, earn 150.00', async () => {
   const mowing = buildTaskTemplate({ name: 'Mowing', unitBasis: 'hour', pricePerUnit: '60' });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { setAirplaneMode } from '../support/phone/phoneControls';
-import { renderRecordTab } from '../support/recordingSteps';
-import { pressText } from '../support/userEvents';
+import { setAirplaneMode } from '@tests/support/phone/phoneControls';
+import { renderRecordTab } from '@tests/support/recordingSteps';
+import { pressText } from '@tests/support/userEvents';
 
 async function submitInAirplaneMode() {
   const app = await renderRecordTab();

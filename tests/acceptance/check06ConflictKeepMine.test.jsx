@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildCustomer } from '../support/factories';
-import { setAirplaneMode } from '../support/phone/phoneControls';
-import { openTab, renderApp } from '../support/renderApp';
-import { pressLabel, pressText, typeText } from '../support/userEvents';
+import { buildCustomer } from '@tests/support/factories';
+import { setAirplaneMode } from '@tests/support/phone/phoneControls';
+import { openTab, renderApp } from '@tests/support/renderApp';
+import { pressLabel, pressText, typeText } from '@tests/support/userEvents';
 
 const customer = buildCustomer({ phone: '100' });
 

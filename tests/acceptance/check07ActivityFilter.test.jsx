@@ -1,6 +1,6 @@
-import { buildCustomerWorkspace, listVisibleCustomerNames } from '../support/customerWorkspace';
-import { openTab, renderApp } from '../support/renderApp';
-import { pressLabel, pressText } from '../support/userEvents';
+import { buildCustomerWorkspace, listVisibleCustomerNames } from '@tests/support/customerWorkspace';
+import { openTab, renderApp } from '@tests/support/renderApp';
+import { pressLabel, pressText } from '@tests/support/userEvents';
 
 test('the activity filter "Baling" lists only the customers with baling orders', async () => {
   await renderApp({ records: buildCustomerWorkspace() });

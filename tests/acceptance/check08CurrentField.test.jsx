@@ -1,8 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { getPolygonAppearance, tapField } from '../support/mapDriver';
-import { customer, longMeadow, millField, renderLoadedMap } from '../support/mapWorkspace';
-import { pressText } from '../support/userEvents';
+import { getPolygonAppearance, tapField } from '@tests/support/mapDriver';
+import { customer, longMeadow, millField, renderLoadedMap } from '@tests/support/mapWorkspace';
+import { pressText } from '@tests/support/userEvents';
 
 test('only the field that the device stands in is highlighted', async () => {
   await renderLoadedMap();

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCompany } from '../support/factories';
-import { getGoogleMap } from '../support/mapDriver';
-import { renderLoadedMap } from '../support/mapWorkspace';
-import { phone } from '../support/phone/phoneState';
-import { pressText } from '../support/userEvents';
+import { buildCompany } from '@tests/support/factories';
+import { getGoogleMap } from '@tests/support/mapDriver';
+import { renderLoadedMap } from '@tests/support/mapWorkspace';
+import { phone } from '@tests/support/phone/phoneState';
+import { pressText } from '@tests/support/userEvents';
 
 beforeEach(() =>
   renderLoadedMap({

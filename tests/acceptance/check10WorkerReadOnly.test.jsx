@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCustomerWorkspace } from '../support/customerWorkspace';
-import { buildMembership, buildStaff, buildTimeLine, buildWorkEntry } from '../support/factories';
-import { openTab, renderApp } from '../support/renderApp';
-import { pressText } from '../support/userEvents';
+import { buildCustomerWorkspace } from '@tests/support/customerWorkspace';
+import { buildMembership, buildStaff, buildTimeLine, buildWorkEntry } from '@tests/support/factories';
+import { openTab, renderApp } from '@tests/support/renderApp';
+import { pressText } from '@tests/support/userEvents';
 
 describe('a customer', () => {
   const EDIT_CONTROL_NAMES = ['Edit customer', 'Add field', 'Edit Long Meadow', 'Archive', 'Delete'];

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCompany, buildQuantityLine } from '../support/factories';
-import { renderEntry } from '../support/recordingSteps';
-import { diesel, hayBales, owner } from '../support/recordingWorkspace';
-import { openTab } from '../support/renderApp';
-import { pressText } from '../support/userEvents';
+import { buildCompany, buildQuantityLine } from '@tests/support/factories';
+import { renderEntry } from '@tests/support/recordingSteps';
+import { diesel, hayBales, owner } from '@tests/support/recordingWorkspace';
+import { openTab } from '@tests/support/renderApp';
+import { pressText } from '@tests/support/userEvents';
 
 const quantityLines = [
   buildQuantityLine({ productId: diesel.id, quantity: '38.5' }),

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { confirmQuestion } from '../support/confirmQuestion';
-import { buildCustomer } from '../support/factories';
-import { openTab, renderApp } from '../support/renderApp';
-import { pressLabel, pressText, typeText } from '../support/userEvents';
+import { confirmQuestion } from '@tests/support/confirmQuestion';
+import { buildCustomer } from '@tests/support/factories';
+import { openTab, renderApp } from '@tests/support/renderApp';
+import { pressLabel, pressText, typeText } from '@tests/support/userEvents';
 
 const FIRST_SAMPLE_CUSTOMER = 'Ackerbau Kranichmoor';
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createApiClient } from '@services/api/apiClient';
 import { pullPage, pushItems, uploadMedia } from '@services/api/syncApi';
 import { hasEqualValues } from '@sync/attributeValues';
-import { toPayload } from '@sync/recordAttributes';
+import { convertToPayload } from '@sync/recordAttributes';
 import { SYNC_BACKENDS } from '@tests/support/syncBackends';
 import { createSyncFixture } from '@tests/support/syncFixture';
 
@@ -131,11 +131,11 @@ describe.each(Object.keys(SYNC_BACKENDS))('the %s server', (serverKind) => {
       const { ownerDevice } = fixture;
       const recordId = randomUUID();
       await ownerDevice.upsert(table, recordId, buildPayload(fixture));
-      const shownValues = toPayload(ownerDevice.getRecord(table, recordId));
+      const shownValues = convertToPayload(ownerDevice.getRecord(table, recordId));
 
       await ownerDevice.sync();
 
-      const confirmedValues = toPayload(ownerDevice.replica.getConfirmedRecord(table, recordId));
+      const confirmedValues = convertToPayload(ownerDevice.replica.getConfirmedRecord(table, recordId));
       expect(Object.keys(confirmedValues).sort()).toEqual(Object.keys(shownValues).sort());
       expect(hasEqualValues(confirmedValues, shownValues)).toBe(true);
     });

@@ -1,7 +1,7 @@
-import { pressButton } from '../support/browser/buttons';
-import { expect, test } from '../support/browser/fixtures';
-import { editCustomer, openSyncStatus, waitUntilSynced } from '../support/browser/syncActions';
-import { buildCustomer } from '../support/factories';
+import { pressButton } from '@tests/support/browser/buttons';
+import { expect, test } from '@tests/support/browser/fixtures';
+import { editCustomer, openSyncStatus, waitUntilSynced } from '@tests/support/browser/syncActions';
+import { buildCustomer } from '@tests/support/factories';
 
 test('two devices edit one phone number offline, and "Keep mine" wins on both', async ({
   openDevice,

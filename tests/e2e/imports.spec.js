@@ -1,7 +1,7 @@
-import { expect, test } from '../support/browser/fixtures';
-import { chooseImportFile, openImport, selectImportKind } from '../support/browser/importActions';
-import { buildMembership } from '../support/factories';
-import { buildGeoJsonText, buildSquareBoundary } from '../support/importFactories';
+import { expect, test } from '@tests/support/browser/fixtures';
+import { chooseImportFile, openImport, selectImportKind } from '@tests/support/browser/importActions';
+import { buildMembership } from '@tests/support/factories';
+import { buildGeoJsonText, buildSquareBoundary } from '@tests/support/importFactories';
 
 const CUSTOMER_LINES = ['Kunden, Stand 2026', '', 'KUNDE;PLZ;ORT', 'Ölmühle Weiher;01067;Dresden', ';;', 'Summe;1;'];
 const CUSTOMER_FILE = Buffer.from(CUSTOMER_LINES.join('\r\n'), 'latin1');

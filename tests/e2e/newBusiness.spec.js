@@ -1,7 +1,7 @@
-import { pressButton } from '../support/browser/buttons';
-import { expectText } from '../support/browser/expectText';
-import { expect, test } from '../support/browser/fixtures';
-import { fillInputs, pickOption } from '../support/browser/inputs';
+import { pressButton } from '@tests/support/browser/buttons';
+import { expectText } from '@tests/support/browser/expectText';
+import { expect, test } from '@tests/support/browser/fixtures';
+import { fillInputs, pickOption } from '@tests/support/browser/inputs';
 
 const OWNER_EMAIL = 'owner@oberau.example';
 const WORKER_EMAIL = 'driver@oberau.example';

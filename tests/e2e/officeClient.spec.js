@@ -3,10 +3,10 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import Papa from 'papaparse';
 
-import { pressButton } from '../support/browser/buttons';
-import { expect, test } from '../support/browser/fixtures';
-import { REPOSITORY_ROOT } from '../support/browser/sharedConfig';
-import { buildRecordingWorkspace } from '../support/recordingWorkspace';
+import { pressButton } from '@tests/support/browser/buttons';
+import { expect, test } from '@tests/support/browser/fixtures';
+import { REPOSITORY_ROOT } from '@tests/support/browser/sharedConfig';
+import { buildRecordingWorkspace } from '@tests/support/recordingWorkspace';
 
 const BUILD_TIMEOUT_MS = 900_000;
 

@@ -1,4 +1,4 @@
-import { expect, test } from '../support/browser/fixtures';
+import { expect, test } from '@tests/support/browser/fixtures';
 
 test('a second office tab shows a notice instead of the app', async ({ openDevice, t }) => {
   const firstDevice = await openDevice({ session: 'sample', client: 'office' });

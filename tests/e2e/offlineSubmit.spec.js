@@ -1,7 +1,7 @@
-import { pressButton } from '../support/browser/buttons';
-import { expect, test } from '../support/browser/fixtures';
-import { buildRecordingWorkspace } from '../support/recordingWorkspace';
-import { replaceIds } from '../support/replaceIds';
+import { pressButton } from '@tests/support/browser/buttons';
+import { expect, test } from '@tests/support/browser/fixtures';
+import { buildRecordingWorkspace } from '@tests/support/recordingWorkspace';
+import { replaceIds } from '@tests/support/replaceIds';
 
 async function recordStaffTime(phone) {
   await pressButton(phone, 'New record');

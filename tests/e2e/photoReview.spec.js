@@ -1,7 +1,7 @@
-import { pressButton } from '../support/browser/buttons';
-import { expect, test } from '../support/browser/fixtures';
-import { attachPhoto } from '../support/browser/syncActions';
-import { buildRecordingWorkspace } from '../support/recordingWorkspace';
+import { pressButton } from '@tests/support/browser/buttons';
+import { expect, test } from '@tests/support/browser/fixtures';
+import { attachPhoto } from '@tests/support/browser/syncActions';
+import { buildRecordingWorkspace } from '@tests/support/recordingWorkspace';
 
 test('the owner sees an offline photo, returns the entry and accepts the correction', async ({
   openDevice,

@@ -1,4 +1,4 @@
-import { expect, test } from '../support/browser/fixtures';
+import { expect, test } from '@tests/support/browser/fixtures';
 
 /** Returns an array that collects the URL of each HTTP request that page sends to apiUrl from now on. */
 function collectApiRequestUrls(page, apiUrl) {

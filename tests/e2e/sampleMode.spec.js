@@ -1,6 +1,6 @@
-import { pressButton } from '../support/browser/buttons';
-import { expect, test } from '../support/browser/fixtures';
-import { METRO_URL } from '../support/browser/metro';
+import { pressButton } from '@tests/support/browser/buttons';
+import { expect, test } from '@tests/support/browser/fixtures';
+import { METRO_URL } from '@tests/support/browser/metro';
 
 test('recording work in sample mode opens no connection', async ({ openDevice }) => {
   const phone = await openDevice({ session: 'signedOut' });

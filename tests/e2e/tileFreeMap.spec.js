@@ -1,5 +1,5 @@
-import { pressButton } from '../support/browser/buttons';
-import { expect, test } from '../support/browser/fixtures';
+import { pressButton } from '@tests/support/browser/buttons';
+import { expect, test } from '@tests/support/browser/fixtures';
 
 async function getCenter(locator) {
   const { x, y, width, height } = await locator.boundingBox();

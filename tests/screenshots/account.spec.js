@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { pressButton } from '@tests/support/browser/buttons';
+import { expectText } from '@tests/support/browser/expectText';
+import { expect, test } from '@tests/support/browser/fixtures';
+import { fillInputs } from '@tests/support/browser/inputs';
+import { buildMembership, buildStaff } from '@tests/support/factories';
+
 import { captureScreen } from './captureScreen';
-import { pressButton } from '../support/browser/buttons';
-import { expectText } from '../support/browser/expectText';
-import { expect, test } from '../support/browser/fixtures';
-import { fillInputs } from '../support/browser/inputs';
-import { buildMembership, buildStaff } from '../support/factories';
 
 const LONG_NAME = 'Maximiliane von Oberauer-Lindenbachhausen';
 

@@ -1,6 +1,7 @@
+import { pressButton } from '@tests/support/browser/buttons';
+import { expect, test } from '@tests/support/browser/fixtures';
+
 import { captureScreen } from './captureScreen';
-import { pressButton } from '../support/browser/buttons';
-import { expect, test } from '../support/browser/fixtures';
 
 async function submitSignIn(device, t, { email, password }) {
   await device.page.getByLabel(t('auth:signIn.email'), { exact: true }).fill(email);

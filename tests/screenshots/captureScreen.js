@@ -2,7 +2,7 @@ import { test } from '@playwright/test';
 import memoize from 'memoize-one';
 import path from 'node:path';
 
-import { REPOSITORY_ROOT } from '../support/browser/sharedConfig';
+import { REPOSITORY_ROOT } from '@tests/support/browser/sharedConfig';
 
 export const SCREENSHOT_DIRECTORY = path.join(REPOSITORY_ROOT, 'screenshots');
 

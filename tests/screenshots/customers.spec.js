@@ -1,7 +1,5 @@
-import { toCalendarDate } from '@domain/calendarDates';
-
-import { captureScreen } from './captureScreen';
-import { expect, test } from '../support/browser/fixtures';
+import { convertToCalendarDate } from '@domain/calendarDates';
+import { expect, test } from '@tests/support/browser/fixtures';
 import {
   buildCustomer,
   buildField,
@@ -9,7 +7,9 @@ import {
   buildOrder,
   buildTaskTemplate,
   buildWorkEntry,
-} from '../support/factories';
+} from '@tests/support/factories';
+
+import { captureScreen } from './captureScreen';
 
 const BALING_OPTION = /^(Baling|Pressen),/;
 const SHOW_CUSTOMERS_BUTTON = /^(Show \d+ customers|\d+ Kunden zeigen)$/;
@@ -42,7 +42,7 @@ function buildOversizedRecords() {
   const field = buildField({ customerId: customer.id, name: 'Großer Schlag hinter der alten Windmühle, Nordhälfte' });
   const taskTemplate = buildTaskTemplate({ name: 'Gülleausbringung mit Schleppschuhverteiler', pricePerUnit: '1250' });
   const order = buildOrder({ customerId: customer.id, taskTemplateId: taskTemplate.id, status: 'in_progress' });
-  const date = toCalendarDate(new Date());
+  const date = convertToCalendarDate(new Date());
   return {
     memberships: [membership],
     customers: [customer],

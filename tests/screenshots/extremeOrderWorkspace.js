@@ -1,4 +1,4 @@
-import { toCalendarDate } from '@domain/calendarDates';
+import { convertToCalendarDate } from '@domain/calendarDates';
 import { buildOrder, buildQuantityLine, buildTaskTemplate } from '@tests/support/factories';
 import { customer, diesel, longMeadow, millField } from '@tests/support/recordingWorkspace';
 import {
@@ -16,7 +16,7 @@ export const UNPRICED_TASK_NAME = 'Transport';
 
 /** Returns a workspace with long names, a very large amount, a loss, outdated prices and most review warnings. */
 export function buildExtremeOrderWorkspace() {
-  const date = toCalendarDate(new Date());
+  const date = convertToCalendarDate(new Date());
   const longTask = buildTaskTemplate({ name: LONG_TASK_NAME, pricePerUnit: '310000' });
   const unpricedTask = buildTaskTemplate({ name: UNPRICED_TASK_NAME, unitBasis: 'hour', pricePerUnit: '0' });
   const [largeOrder, lossOrder] = [longTask, unpricedTask].map(({ id }) =>

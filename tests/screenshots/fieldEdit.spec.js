@@ -1,9 +1,9 @@
 import { SAMPLE_POSITION } from '@data/samplePosition';
 import { getMetersPerDegree } from '@domain/bounds';
+import { pressButton } from '@tests/support/browser/buttons';
+import { expect, test } from '@tests/support/browser/fixtures';
 
 import { captureScreen } from './captureScreen';
-import { pressButton } from '../support/browser/buttons';
-import { expect, test } from '../support/browser/fixtures';
 
 const WALK_OFFSETS = [
   [90, 20],

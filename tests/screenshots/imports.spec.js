@@ -2,12 +2,12 @@ import { SAMPLE_POSITION } from '@data/samplePosition';
 import { generateSampleWorkspace } from '@data/sampleWorkspace';
 import { indexById } from '@domain/collections';
 import { findNearestFields } from '@domain/fieldIndex';
+import { expect, test } from '@tests/support/browser/fixtures';
+import { chooseImportFile, openImport } from '@tests/support/browser/importActions';
+import { buildPolygon, buildRing } from '@tests/support/fieldGeometry';
+import { buildGeoJsonText, buildSquareBoundary } from '@tests/support/importFactories';
 
 import { captureScreen } from './captureScreen';
-import { expect, test } from '../support/browser/fixtures';
-import { chooseImportFile, openImport } from '../support/browser/importActions';
-import { buildPolygon, buildRing } from '../support/fieldGeometry';
-import { buildGeoJsonText, buildSquareBoundary } from '../support/importFactories';
 
 const { companies, customers, fields } = generateSampleWorkspace({ now: new Date(), language: 'en' }).records;
 

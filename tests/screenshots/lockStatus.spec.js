@@ -1,5 +1,6 @@
+import { expect, test } from '@tests/support/browser/fixtures';
+
 import { captureScreen } from './captureScreen';
-import { expect, test } from '../support/browser/fixtures';
 
 test('second office tab', async ({ openDevice, t }) => {
   const firstDevice = await openDevice({ session: 'signedOut', client: 'office' });

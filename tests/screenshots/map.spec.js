@@ -1,10 +1,10 @@
 import { SAMPLE_POSITION } from '@data/samplePosition';
+import { pressButton } from '@tests/support/browser/buttons';
+import { expect, test } from '@tests/support/browser/fixtures';
+import { buildCompany, buildCustomer, buildMembership, buildOrder, buildTaskTemplate } from '@tests/support/factories';
+import { buildPinField, buildPosition, buildSquareField, buildSquareRing } from '@tests/support/fieldGeometry';
 
 import { captureScreen } from './captureScreen';
-import { pressButton } from '../support/browser/buttons';
-import { expect, test } from '../support/browser/fixtures';
-import { buildCompany, buildCustomer, buildMembership, buildOrder, buildTaskTemplate } from '../support/factories';
-import { buildPinField, buildPosition, buildSquareField, buildSquareRing } from '../support/fieldGeometry';
 
 const OUTSIDE_POSITION = { lat: SAMPLE_POSITION.lat + 0.2, lng: SAMPLE_POSITION.lng };
 

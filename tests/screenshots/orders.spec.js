@@ -1,7 +1,8 @@
+import { pressButton } from '@tests/support/browser/buttons';
+import { expect, test } from '@tests/support/browser/fixtures';
+
 import { captureScreen } from './captureScreen';
 import { buildExtremeOrderWorkspace, LONG_TASK_NAME, UNPRICED_TASK_NAME } from './extremeOrderWorkspace';
-import { pressButton } from '../support/browser/buttons';
-import { expect, test } from '../support/browser/fixtures';
 
 async function openOrders(openDevice, options) {
   const device = await openDevice(options);

@@ -1,11 +1,11 @@
+import { pressButton } from '@tests/support/browser/buttons';
+import { expect, test } from '@tests/support/browser/fixtures';
 import { buildRecordingWorkspace } from '@tests/support/recordingWorkspace';
+import { replaceIds } from '@tests/support/replaceIds';
 
 import { captureScreen } from './captureScreen';
 import { LONG_TASK_NAME } from './extremeOrderWorkspace';
 import { buildExtremeRecordWorkspace, LONG_PRODUCT_NAME, WORKSPACE_NOW } from './extremeRecordWorkspace';
-import { pressButton } from '../support/browser/buttons';
-import { expect, test } from '../support/browser/fixtures';
-import { replaceIds } from '../support/replaceIds';
 
 const WORKED_MS = (2 * 3600 + 5 * 60 + 14) * 1000;
 const PUSH_URL = '**/sync/push';

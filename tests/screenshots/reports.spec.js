@@ -1,7 +1,8 @@
+import { pressButton } from '@tests/support/browser/buttons';
+import { test } from '@tests/support/browser/fixtures';
+
 import { captureScreen } from './captureScreen';
 import { buildExtremeOrderWorkspace } from './extremeOrderWorkspace';
-import { pressButton } from '../support/browser/buttons';
-import { test } from '../support/browser/fixtures';
 
 async function openReports(openDevice, t, session) {
   const device = await openDevice({ session });

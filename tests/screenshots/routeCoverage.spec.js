@@ -2,8 +2,9 @@ import { expect, test } from '@playwright/test';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
+import { REPOSITORY_ROOT, RUN_STARTED_AT_MS } from '@tests/support/browser/sharedConfig';
+
 import { SCREENSHOT_DIRECTORY } from './captureScreen';
-import { REPOSITORY_ROOT, RUN_STARTED_AT_MS } from '../support/browser/sharedConfig';
 
 const ROUTE_ENTRY_PATTERN = /\b([A-Z]\w*): [A-Z]\w*Screen\b/g;
 

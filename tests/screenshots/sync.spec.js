@@ -1,12 +1,18 @@
 import { calculateBoundaryAttributes } from '@domain/geometry';
+import { pressButton } from '@tests/support/browser/buttons';
+import { expect, test } from '@tests/support/browser/fixtures';
+import { attachPhoto, editCustomer, openSyncStatus } from '@tests/support/browser/syncActions';
+import { buildQuantityLine, SQUARE_CORNERS } from '@tests/support/factories';
+import {
+  buildRecordingWorkspace,
+  buildWorkerEntry,
+  customer,
+  diesel,
+  longMeadow,
+} from '@tests/support/recordingWorkspace';
+import { openSyncDevice } from '@tests/support/syncDevice';
 
 import { captureScreen } from './captureScreen';
-import { pressButton } from '../support/browser/buttons';
-import { expect, test } from '../support/browser/fixtures';
-import { attachPhoto, editCustomer, openSyncStatus } from '../support/browser/syncActions';
-import { buildQuantityLine, SQUARE_CORNERS } from '../support/factories';
-import { buildRecordingWorkspace, buildWorkerEntry, customer, diesel, longMeadow } from '../support/recordingWorkspace';
-import { openSyncDevice } from '../support/syncDevice';
 
 const dieselLine = buildQuantityLine({ productId: diesel.id, quantity: '38.5' });
 const workEntry = buildWorkerEntry({ status: 'submitted', fieldIds: [longMeadow.id], quantityLines: [dieselLine] });
