@@ -44,6 +44,13 @@ def terminate_connections(database_url):
     )
 
 
+def vacuum_database(database_url):
+    """Finish the background work that follows a bulk insert, so that it does not run during a measurement."""
+    with psycopg.connect(database_url, autocommit=True) as connection:
+        connection.execute("VACUUM ANALYZE")
+        connection.execute("CHECKPOINT")
+
+
 def copy_database(source_url, target_url):
     """Replace the target database. The source must have no connections."""
     drop_database(target_url)

@@ -72,13 +72,15 @@ export async function startApiServer({ environment: extraEnvironment } = {}) {
     /**
      * Inserts `records` (arrays by table) as given, but under a new company id and new user ids. `accounts` holds an
      * optional `{ email, password }` per membership. Resolves with `{ companyId, accounts }`, where each account is
-     * signed in: `{ email, password, userId, membershipId, companyId, role, token, refreshToken }`.
+     * signed in: `{ email, password, userId, membershipId, companyId, role, token, refreshToken, cursor }`. A pull
+     * from that cursor skips the seeded records.
      */
     seedCompany: (options) => database.sendCommand('seed_company', buildSeedArguments(options)),
     startProcess,
     readMailedCode,
     runCommand: (...commandArguments) => runPythonProgram('windrow', commandArguments, environment),
     terminateConnections: () => database.sendCommand('terminate_connections'),
+    vacuumDatabase: () => database.sendCommand('vacuum_database'),
     createBackup: () => sendCommandWhileStopped('create_backup'),
     restoreBackup: () => sendCommandWhileStopped('restore_backup'),
     stop,

@@ -4,9 +4,12 @@ from uuid import uuid4
 
 from pydantic.alias_generators import to_camel
 
-from windrow.auth.service import create_user, find_user, issue_tokens, refresh_access_token
+from windrow.auth.access_tokens import decode_access_token
+from windrow.auth.service import authenticate_membership, create_user, find_user, issue_tokens, refresh_access_token
 from windrow.core.bulk_insert import insert_rows
 from windrow.models import ChangeCounter, QuantityLine, TimeLine
+from windrow.sync.cursor import encode_cursor
+from windrow.sync.pull_service import get_latest_cursor
 from windrow.sync.tables import SYNCED_TABLES
 
 INSERT_BATCH_SIZE = 5_000
@@ -45,14 +48,17 @@ def insert_workspace(session, company_id, records_by_table):
 def build_signed_in_account(session, settings, account, user, company_id):
     login = issue_tokens(session, settings, user)
     membership = next(membership for membership in login.memberships if membership.company_id == company_id)
+    token = refresh_access_token(session, settings, login.refresh_token, company_id)
+    claims = decode_access_token(settings, token)
     return {
         **account,
         "userId": user.id,
         "membershipId": membership.id,
         "companyId": company_id,
         "role": membership.role,
-        "token": refresh_access_token(session, settings, login.refresh_token, company_id),
+        "token": token,
         "refreshToken": login.refresh_token,
+        "cursor": encode_cursor(get_latest_cursor(session, authenticate_membership(session, claims))),
     }
 
 

@@ -10,7 +10,7 @@ from contextlib import ExitStack
 
 from pydantic_core import to_json
 
-from tests.databases import copy_database, create_temporary_database, terminate_connections
+from tests.databases import copy_database, create_temporary_database, terminate_connections, vacuum_database
 from tests.support.bulk_seed import seed_company
 from windrow.auth.passwords import password_context
 from windrow.core.database import open_transaction
@@ -34,6 +34,9 @@ class DatabaseCommands:
 
     def terminate_connections(self):
         terminate_connections(self.database_url)
+
+    def vacuum_database(self):
+        vacuum_database(self.database_url)
 
     def create_backup(self):
         self.backup_url = self.exit_stack.enter_context(create_temporary_database())

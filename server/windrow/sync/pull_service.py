@@ -69,10 +69,14 @@ def format_page(records_json_by_table: Mapping[str, str], cursor: Cursor, has_mo
     )
 
 
+def get_latest_cursor(session: Session, membership: Membership) -> Cursor:
+    counter = get_change_counter(session, membership.company_id)
+    return Cursor(counter.restore_epoch, membership.can_view_costs, counter.change_number)
+
+
 def pull_page(session: Session, membership: Membership, since: str | None) -> str:
     """Return the JSON of the page after the cursor in since, or of the first page if that cursor is not valid."""
-    counter = get_change_counter(session, membership.company_id)
-    latest_cursor = Cursor(counter.restore_epoch, membership.can_view_costs, counter.change_number)
+    latest_cursor = get_latest_cursor(session, membership)
     cursor = decode_cursor(since or "", latest_cursor)
     if cursor == latest_cursor:
         return format_page({}, latest_cursor, has_more=False, is_reset=False)
@@ -84,7 +88,7 @@ def pull_page(session: Session, membership: Membership, since: str | None) -> st
         "max_bytes": MAX_PAGE_BYTES,
     }
     rows = session.execute(select_page(membership.can_view_costs), parameters).all()
-    page_end = max((change_number for _, _, change_number in rows), default=counter.change_number)
+    page_end = max((change_number for _, _, change_number in rows), default=latest_cursor.change_number)
     next_cursor = replace(latest_cursor, change_number=page_end)
     return format_page(
         {table_name: records_json for table_name, records_json, _ in rows},
