@@ -35,7 +35,8 @@ export function createSessionStore(platform, deviceStorage) {
           membership: memberships.find(({ companyId }) => companyId === credentials.companyId),
           credentials,
           onTokenRefreshed: (token) => deviceStorage.saveCredentials({ ...credentials, token }),
-          onSessionExpired: () => runExclusively(() => endSession(memberships, { kind: 'expired', email })),
+          // The database stays. If a restored backup lost the sign-in, it holds the only copy of the later entries.
+          onSessionExpired: () => runExclusively(() => replaceSession({ kind: 'expired', email })),
         });
       }
       return kind === 'sample' ? openSampleWorkspace(platform, membership) : null;
@@ -88,13 +89,9 @@ export function createSessionStore(platform, deviceStorage) {
     }
 
     /** A database with unsent work is kept for the next sign-in of its user. */
-    async function endSession(memberships, nextSession) {
-      await replaceSession(nextSession);
-      await Promise.all(memberships.map((membership) => wipeDatabaseIfSynced(platform, getDatabaseName(membership))));
-    }
-
     async function signOut({ memberships, credentials }) {
-      await endSession(memberships, NO_SESSION);
+      await replaceSession(NO_SESSION);
+      await Promise.all(memberships.map((membership) => wipeDatabaseIfSynced(platform, getDatabaseName(membership))));
       // Signing out works offline. The device has forgotten the token, and the server lets it expire.
       authApi.logOut(credentials.refreshToken).catch(() => {});
     }
