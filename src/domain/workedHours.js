@@ -11,30 +11,33 @@ export function getWeekStartDate(calendarDate) {
 }
 
 /**
- * Returns the net minutes of one resource's closed lines, counting shared time once. A line does not record when it
- * paused, so an overlap that fits into a pause is taken to be other work during that pause.
+ * Returns a Map from local date to the net minutes of one resource's closed lines that started on it. Shared time
+ * counts once, for the earlier line. A line does not record when it paused, so an overlap that fits into a pause is
+ * taken to be other work during that pause.
  */
-function sumWorkedMinutes(timeLines) {
-  const earlierSpans = [];
-  let workedMinutes = 0;
+function calculateMinutesByDate(timeLines) {
+  const minutesByDate = new Map();
+  let overlappingSpans = [];
   for (const timeLine of [...timeLines].sort((first, second) => compareStrings(first.startAt, second.startAt))) {
     const span = { ...getSpan(timeLine), unusedPauseMinutes: timeLine.pauseMinutes };
-    const overlappingSpans = earlierSpans.filter(({ end }) => end > span.start);
+    overlappingSpans = overlappingSpans.filter(({ end }) => end > span.start);
     const overlapMinutes = Math.floor(calculateCoveredMilliseconds(span, overlappingSpans) / millisecondsInMinute);
     const [pausedSpan] = [...overlappingSpans, span].sort(
       (first, second) => second.unusedPauseMinutes - first.unusedPauseMinutes,
     );
     const creditedMinutes = Math.min(overlapMinutes, pausedSpan.unusedPauseMinutes);
     pausedSpan.unusedPauseMinutes -= creditedMinutes;
-    workedMinutes += Math.max(0, calculateMinutes(timeLine) - overlapMinutes + creditedMinutes);
-    earlierSpans.push(span);
+    const workedMinutes = Math.max(0, calculateMinutes(timeLine) - overlapMinutes + creditedMinutes);
+    const date = convertToCalendarDate(timeLine.startAt);
+    minutesByDate.set(date, (minutesByDate.get(date) ?? 0) + workedMinutes);
+    overlappingSpans.push(span);
   }
-  return workedMinutes;
+  return minutesByDate;
 }
 
-/** Lists the closed lines of a resource whose UTC start date is at most a day outside the week, by start. */
+/** Lists the closed lines of a resource whose UTC start date is at most two days outside the week, by start. */
 function listLinesNearWeek(workEntries, resourceId, weekStartDate) {
-  const lowerBound = addCalendarDays(weekStartDate, -1);
+  const lowerBound = addCalendarDays(weekStartDate, -2);
   const upperBound = addCalendarDays(weekStartDate, daysInWeek + 1);
   const lines = [];
   for (const workEntry of workEntries) {
@@ -53,15 +56,14 @@ function listLinesNearWeek(workEntries, resourceId, weekStartDate) {
  * day on which it started. Time on overlapping lines counts once.
  */
 export function calculateWeekHours(workEntries, resourceId, weekStartDate) {
-  const linesByDate = groupBy(listLinesNearWeek(workEntries, resourceId, weekStartDate), ({ timeLine }) =>
-    convertToCalendarDate(timeLine.startAt),
-  );
+  const nearLines = listLinesNearWeek(workEntries, resourceId, weekStartDate);
+  const linesByDate = groupBy(nearLines, ({ timeLine }) => convertToCalendarDate(timeLine.startAt));
+  const minutesByDate = calculateMinutesByDate(nearLines.map(({ timeLine }) => timeLine));
   const days = Array.from({ length: daysInWeek }, (_, dayIndex) => {
     const date = addCalendarDays(weekStartDate, dayIndex);
     const lines = linesByDate.get(date) ?? [];
-    const timeLines = lines.map(({ timeLine }) => timeLine);
-    const minutes = sumWorkedMinutes(timeLines);
-    return { date, lines, minutes, overlapMinutes: sumMinutes(timeLines) - minutes };
+    const minutes = minutesByDate.get(date) ?? 0;
+    return { date, lines, minutes, overlapMinutes: sumMinutes(lines.map(({ timeLine }) => timeLine)) - minutes };
   });
   return { days, minutes: days.reduce((sum, day) => sum + day.minutes, 0) };
 }
@@ -71,10 +73,7 @@ export function listDailyMinutes(workEntries, kind) {
   const timeLines = workEntries
     .flatMap((workEntry) => workEntry.timeLines)
     .filter((timeLine) => timeLine.kind === kind && !isOpen(timeLine));
-  const groups = groupBy(timeLines, ({ resourceId, startAt }) => `${resourceId} ${convertToCalendarDate(startAt)}`);
-  return [...groups.values()].map((group) => ({
-    resourceId: group[0].resourceId,
-    date: convertToCalendarDate(group[0].startAt),
-    minutes: sumWorkedMinutes(group),
-  }));
+  return [...groupBy(timeLines, ({ resourceId }) => resourceId)].flatMap(([resourceId, resourceLines]) =>
+    Array.from(calculateMinutesByDate(resourceLines), ([date, minutes]) => ({ resourceId, date, minutes })),
+  );
 }

@@ -36,6 +36,15 @@ describe('calculateWeekHours', () => {
     expect(days[0]).toMatchObject({ minutes: 300, overlapMinutes: 60 });
   });
 
+  test('counts time once that overlaps a line of the day before', () => {
+    const { days } = calculateDriverWeek(
+      buildEntry('2026-07-12T21:00', '2026-07-13T03:00'),
+      buildEntry('2026-07-13T00:30', '2026-07-13T04:00'),
+    );
+
+    expect(days[0]).toMatchObject({ minutes: 60, overlapMinutes: 150 });
+  });
+
   test('sums the days', () => {
     const { minutes } = calculateDriverWeek(
       buildEntry('2026-07-13T08:00', '2026-07-13T09:00'),

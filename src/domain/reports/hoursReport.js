@@ -8,9 +8,12 @@ function sumItemMinutes(items) {
   return items.reduce((sum, item) => sum + item.minutes, 0);
 }
 
-/** Compares UTC instants as text, with a day to spare for the time zone, so that the scan parses no date. */
+/**
+ * Compares UTC instants as text, so that the scan parses no date. The bounds leave a day for the time zone, and one for
+ * an earlier line that overlaps the first day.
+ */
 function selectWorkEntriesNearPeriod(workEntries, period) {
-  const lowerBound = addCalendarDays(period.startDate, -1);
+  const lowerBound = addCalendarDays(period.startDate, -2);
   const upperBound = addCalendarDays(period.endDate, 2);
   const isNearPeriod = ({ startAt }) => startAt > lowerBound && startAt < upperBound;
   return [...workEntries.values()].filter((workEntry) => workEntry.timeLines.some(isNearPeriod));
