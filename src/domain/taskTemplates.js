@@ -4,3 +4,9 @@ export function listCopies(taskTemplatesById, parentId) {
     .filter((taskTemplate) => taskTemplate.parentId === parentId)
     .flatMap((copy) => [copy, ...listCopies(taskTemplatesById, copy.id)]);
 }
+
+/** Returns the template that a phone-added copy descends from, through copies of copies, or else taskTemplate. */
+export function findRootTemplate(taskTemplatesById, taskTemplate) {
+  const parent = taskTemplatesById.get(taskTemplate?.parentId);
+  return parent ? findRootTemplate(taskTemplatesById, parent) : taskTemplate;
+}

@@ -3,13 +3,12 @@ import { groupBy } from '../collections';
 import { sumDecimals } from '../decimals';
 import { roundAmount } from '../orderTotals';
 import { calculateTotals, getPricingLookups } from '../pricing';
+import { findRootTemplate } from '../taskTemplates';
 import { sumAreas } from '../workedArea';
 import { isCounted } from '../workEntryState';
 
-/** Returns the task template of a work entry, or its parent for a phone-added copy. */
 function findReportedTaskTemplate(records, workEntry) {
-  const { taskTemplate } = getPricingLookups(records, workEntry);
-  return records.taskTemplates.get(taskTemplate?.parentId) ?? taskTemplate;
+  return findRootTemplate(records.taskTemplates, getPricingLookups(records, workEntry).taskTemplate);
 }
 
 function buildRow(records, taskTemplate, workEntries) {
