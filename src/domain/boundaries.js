@@ -104,7 +104,7 @@ export function findBoundaryError(boundary) {
   if (rings.some((ring) => ring.length - 1 < MIN_VERTEX_COUNT)) {
     return 'tooFewVertices';
   }
-  if (boundary.coordinates.flat().length > MAX_BOUNDARY_VERTEX_COUNT) {
+  if (boundary.coordinates.flatMap((ring) => ring.slice(1)).length > MAX_BOUNDARY_VERTEX_COUNT) {
     return 'tooManyVertices';
   }
   if (hasHoleOutside(rings)) {

@@ -65,8 +65,8 @@ describe('findBoundaryError', () => {
   });
 
   test.each([
-    [MAX_BOUNDARY_VERTEX_COUNT - 1, null],
-    [MAX_BOUNDARY_VERTEX_COUNT, 'tooManyVertices'],
+    [MAX_BOUNDARY_VERTEX_COUNT, null],
+    [MAX_BOUNDARY_VERTEX_COUNT + 1, 'tooManyVertices'],
   ])('for %d vertices and the closing vertex returns %s', (count, expectedError) => {
     const boundary = buildPolygon(buildRing(buildCircleOffsets({ count, radiusMeters: 900 })));
 

@@ -10,8 +10,7 @@ FILE_NAME = "fields.geojson"
 
 
 def build_circle(vertex_count):
-    """vertex_count includes the vertex that closes the ring."""
-    angles = [math.tau * index / vertex_count for index in range(vertex_count - 1)]
+    angles = [math.tau * index / vertex_count for index in range(vertex_count)]
     return Polygon([(10 + math.cos(angle) / 100, 52 + math.sin(angle) / 100) for angle in angles])
 
 

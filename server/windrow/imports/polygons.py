@@ -61,7 +61,7 @@ def find_boundary_error(polygon: Polygon) -> BoundaryError | None:
     if not is_in_wgs84_range(polygon):
         message = f"bounds={polygon.bounds} are not WGS84 degrees"
         return BoundaryError(code=BoundaryErrorCode.COORDINATES_OUT_OF_RANGE, message=message)
-    vertex_count = shapely.count_coordinates(polygon)
+    vertex_count = sum(len(ring.coords) - 1 for ring in shapely.get_rings(polygon))
     if vertex_count > MAX_BOUNDARY_VERTEX_COUNT:
         message = f"vertex_count={vertex_count} exceeds {MAX_BOUNDARY_VERTEX_COUNT}"
         return BoundaryError(code=BoundaryErrorCode.TOO_MANY_VERTICES, message=message)
