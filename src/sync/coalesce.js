@@ -5,8 +5,18 @@ const COALESCING_KINDS = {
   create: ['update', 'orderStep', 'delete'],
   update: ['update', 'delete'],
   orderStep: ['orderStep'],
+  accept: ['accept'],
   invoice: ['invoice'],
 };
+
+/** Returns whether laterItem depends on items of other records that may lie between earlierItem and it. */
+function isPositionDependent(earlierItem, { table, payload }) {
+  // The server refuses this edit if it overtakes the reopening of the order's entries.
+  const isReassigningOrder = table === 'orders' && ('customerId' in payload || 'taskTemplateId' in payload);
+  // Ahead of its new order's create, the move would wait while the old order's invoice overtakes it.
+  const isMovingEntry = table === 'workEntries' && earlierItem.kind === 'update' && 'orderId' in payload;
+  return isReassigningOrder || isMovingEntry;
+}
 
 export function canCoalesce(earlierItem, laterItem) {
   if (!COALESCING_KINDS[earlierItem.kind]?.includes(laterItem.kind)) {
@@ -16,10 +26,9 @@ export function canCoalesce(earlierItem, laterItem) {
   if (earlierItem.status === 'failed') {
     return true;
   }
-  // The server refuses this edit if it overtakes the reopening of the order's entries.
-  const { table, payload } = laterItem;
-  const isReassigningOrder = table === 'orders' && ('customerId' in payload || 'taskTemplateId' in payload);
-  return earlierItem.status === 'pending' && earlierItem.sentAt === null && !isReassigningOrder;
+  return (
+    earlierItem.status === 'pending' && earlierItem.sentAt === null && !isPositionDependent(earlierItem, laterItem)
+  );
 }
 
 /**
@@ -31,6 +40,10 @@ export function canCoalesce(earlierItem, laterItem) {
  */
 export function coalesceItems(earlierItem, laterItem, record) {
   const { table, kind, sequence, baseVersion, contextValues } = earlierItem;
+  if (kind === 'accept') {
+    // The entry was reviewed again after the earlier acceptance failed.
+    return laterItem;
+  }
   if (laterItem.kind === 'delete') {
     // A delete stays at the end of the queue, behind the changes that remove references to the record.
     return kind === 'create' ? null : { ...laterItem, baseValues: revertPatch(laterItem.baseValues, earlierItem) };

@@ -2,6 +2,7 @@ import { indexById } from '@domain/collections';
 import { ApiError, isRejection } from '@services/api/ApiError';
 import { pushItems } from '@services/api/syncApi';
 
+import { splitOffOpenTimers } from './openTimers';
 import { prepareBatch } from './pushBatch';
 import { addFailedAttempt, renewSyncItem } from './syncItems';
 
@@ -59,6 +60,7 @@ async function sendBatch(apiClient, batch, signal) {
 export async function pushQueue({ runTransaction, apiClient, signal }) {
   let hasProgressed = true;
   while (hasProgressed) {
+    await runTransaction(splitOffOpenTimers);
     const { batch, savedItems, removedItems } = await runTransaction(prepareBatch);
     if (batch.length > 0) {
       const results = await sendBatch(apiClient, batch, signal);

@@ -1,7 +1,5 @@
-import { getOrderWorkEntries } from '@domain/orderRules';
-
 import { listParentCreates } from './dependencies';
-import { splitOffOpenTimers } from './openTimers';
+import { findPriceError, listPriceSourceIds } from './pricePreconditions';
 import { rebaseItem } from './rebase';
 import { listReferencedIds } from './references';
 import { isUpload } from './syncItems';
@@ -33,9 +31,8 @@ function createScheduler({ syncItems, records, getConfirmedRecord }) {
     }
     const parentIds = [payload, getConfirmedRecord(table, recordId) ?? {}].flatMap(listReferencedIds);
     const isRelatedDeferred = deferredParentIds.has(recordId) || parentIds.some((id) => deferredIds.has(id));
-    const isAwaitingEntries =
-      syncItem.kind === 'invoice' && getOrderWorkEntries(records, recordId).some(({ id }) => scheduledIds.has(id));
-    if (scheduledIds.has(recordId) || parentCreates.length > 0 || isRelatedDeferred || isAwaitingEntries) {
+    const isAwaitingPrice = listPriceSourceIds(syncItem, records).some((id) => scheduledIds.has(id));
+    if (scheduledIds.has(recordId) || parentCreates.length > 0 || isRelatedDeferred || isAwaitingPrice) {
       scheduledIds.add(recordId);
       deferredIds.add(recordId);
       parentIds.forEach((id) => deferredParentIds.add(id));
@@ -51,10 +48,12 @@ function createScheduler({ syncItems, records, getConfirmedRecord }) {
   };
 }
 
-function prepareUnsentItem(syncItem, context) {
+/** @returns {import('./rebase').RebasedItem} */
+function prepareItem(syncItem, context) {
   const confirmedRecord = context.getConfirmedRecord(syncItem.table, syncItem.recordId);
-  const { remainingItem, draftItem } = splitOffOpenTimers(syncItem, confirmedRecord, context);
-  return { preparedItem: rebaseItem(remainingItem, confirmedRecord, context), draftItem };
+  const rebasedItem = syncItem.sentAt === null ? rebaseItem(syncItem, confirmedRecord, context.records) : syncItem;
+  const priceError = rebasedItem?.status === 'pending' && findPriceError(rebasedItem, context);
+  return priceError ? { ...syncItem, status: 'failed', lastError: priceError } : rebasedItem;
 }
 
 /**
@@ -73,11 +72,7 @@ export function prepareBatch(context) {
     if (isUpload(syncItem) || !scheduler.admitItem(syncItem)) {
       continue;
     }
-    const isSent = syncItem.sentAt !== null;
-    const { preparedItem, draftItem } = isSent ? { preparedItem: syncItem } : prepareUnsentItem(syncItem, context);
-    if (draftItem) {
-      update.savedItems.push(draftItem);
-    }
+    const preparedItem = prepareItem(syncItem, context);
     if (preparedItem === null) {
       update.removedItems.push(syncItem);
     } else if (preparedItem.status === 'pending') {
@@ -88,7 +83,7 @@ export function prepareBatch(context) {
       }
       scheduler.markBatched(syncItem);
       update.batch.push(preparedItem);
-      if (!isSent) {
+      if (syncItem.sentAt === null) {
         update.savedItems.push({ ...preparedItem, sentAt });
       }
     } else {

@@ -1,7 +1,6 @@
 import { hasReachedStatus } from '@domain/orderRules';
 
 import { hasEqualValues } from './attributeValues';
-import { calculateConfirmedAmount } from './invoicing';
 import { isConflicting } from './merge';
 import { createPatch, isEmptyPatch, mergePatch } from './patches';
 import { isCreate, isLockedByAcceptance } from './syncItems';
@@ -70,16 +69,6 @@ function rebaseEdit(syncItem, record) {
   return markReady({ ...syncItem, ...patch, kind: isCreate(syncItem) ? 'update' : syncItem.kind }, record);
 }
 
-/** An order closed over a different amount would leave work unbilled, or let it be billed again. */
-function rebaseInvoice(syncItem, order, context) {
-  const confirmedAmount = calculateConfirmedAmount(order.id, context);
-  if (order.status === 'invoiced' || confirmedAmount.eq(syncItem.seenAmount)) {
-    return rebaseEdit(syncItem, order);
-  }
-  const message = `order id=${order.id} has amount=${confirmedAmount}, expected ${syncItem.seenAmount}`;
-  return markFailed(syncItem, 'invoice_amount_changed', message);
-}
-
 function rebaseOntoMissingRecord(syncItem) {
   if (isCreate(syncItem)) {
     return markReady(syncItem, { version: 0 });
@@ -93,10 +82,10 @@ function rebaseOntoMissingRecord(syncItem) {
  *
  * @param {SyncItem} syncItem
  * @param {object | undefined} confirmedRecord
- * @param {import('./replica').TransactionContext} context
+ * @param {import('@domain/tables').Records} records
  * @returns {RebasedItem}
  */
-export function rebaseItem(syncItem, confirmedRecord, context) {
+export function rebaseItem(syncItem, confirmedRecord, records) {
   if (!confirmedRecord) {
     return rebaseOntoMissingRecord(syncItem);
   }
@@ -106,9 +95,7 @@ export function rebaseItem(syncItem, confirmedRecord, context) {
     case 'accept':
       return confirmedRecord.status === 'accepted' ? null : rebaseDecision(syncItem, confirmedRecord);
     case 'orderStep':
-      return rebaseOrderStep(syncItem, confirmedRecord, context.records);
-    case 'invoice':
-      return rebaseInvoice(syncItem, confirmedRecord, context);
+      return rebaseOrderStep(syncItem, confirmedRecord, records);
     case 'recreate':
       // Another device sent the record first. Only an entry holds work of this user that the copy could lack.
       return syncItem.table === 'workEntries' ? rebaseEdit(syncItem, confirmedRecord) : null;

@@ -78,3 +78,10 @@ export async function createSyncFixture(seedCompany = seedFakeServer) {
     buildNewEntry: (overrides) => buildWorkEntry({ orderId: workspace.order.id, status: 'submitted', ...overrides }),
   };
 }
+
+/** Runs a cycle whose push gets a 503, which leaves the items of device sent but not applied. */
+export async function syncWithFailingPush(server, device) {
+  const restoreRoute = server.stubRoute('POST /sync/push', () => ({ status: 503, body: {} }));
+  await device.sync();
+  restoreRoute();
+}
