@@ -12,7 +12,7 @@ def get_media_path(media_directory: Path, company_id: UUID, media_id: UUID) -> P
 
 
 def write_file_atomically(path: Path, content: BinaryIO) -> None:
-    """Write content to disk before path appears: the device deletes its copy once the upload is confirmed."""
+    """Write content to disk before path appears: the device does not upload it again after the reply."""
     path.parent.mkdir(parents=True, exist_ok=True)
     temporary_path = path.with_name(f"{uuid4()}.tmp")
     try:

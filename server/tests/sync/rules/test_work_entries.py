@@ -110,7 +110,7 @@ def test_entry_that_arrives_on_an_invoiced_order_is_accepted_on_a_new_order(owne
     assert push_entry_update(owner, moved_entry, status="accepted") == "ok"
 
 
-def test_owner_recreates_an_accepted_entry_on_an_invoiced_order(owner, workspace):
+def test_owner_creates_an_entry_with_any_status(owner, workspace):
     invoice_order(owner, workspace)
 
     assert workspace.create_work_entry(owner, status="accepted", billingRates={})["status"] == "accepted"

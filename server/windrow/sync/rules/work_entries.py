@@ -71,7 +71,6 @@ class WorkEntryRules(TableRules[WorkEntry]):
             raise SyncItemError(ErrorCode.FORBIDDEN, f"createdBy differs from userId={user_id}")
 
     def check_upsert(self, context: PushContext, upsert: Upsert[WorkEntry]) -> None:
-        # An owner's create may have any status: after a restored backup, the device sends accepted entries again.
         if not context.membership.is_owner:
             check_worker_upsert(upsert)
         elif upsert.stored_record is not None:
