@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
 import { generateSampleWorkspace } from '@data/sampleWorkspace';
+import { createMutex } from '@domain/mutex';
 import { countUnsentRecords } from '@domain/syncStates';
-import { createTaskQueue } from '@domain/taskQueue';
 import { createApiClient } from '@services/api/apiClient';
 import { createAuthApi } from '@services/api/authApi';
 
@@ -26,7 +26,7 @@ function buildAccountSession({ email, memberships, token, refreshToken }, { comp
 /** Holds who is using the app, and their open workspace. Its transitions run one at a time. */
 export function createSessionStore(platform, deviceStorage) {
   const authApi = createAuthApi(createApiClient({ apiUrl: platform.apiUrl, httpAdapter: platform.httpAdapter }));
-  const runExclusively = createTaskQueue();
+  const runExclusively = createMutex();
 
   return createStore((set, get) => {
     function openWorkspace({ kind, membership, email, memberships, credentials }) {

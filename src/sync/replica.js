@@ -1,6 +1,6 @@
 import { AppError } from '@domain/AppError';
+import { createMutex } from '@domain/mutex';
 import { TABLES } from '@domain/tables';
-import { createTaskQueue } from '@domain/taskQueue';
 import { openWorkspaceStorage } from '@services/storage/workspaceStorage';
 
 import { confirmChanges, enqueueChanges } from './enqueue';
@@ -31,7 +31,7 @@ export async function openReplica(options) {
   const workspaceStorage = await openWorkspaceStorage(storage);
   const { getSyncItems, getSyncState, getConfirmedRecords } = workspaceStorage;
   const { getRecords, refreshTable, refreshUpdatedRecords } = createVisibleRecords(workspaceStorage, identity);
-  const runExclusively = createTaskQueue();
+  const runExclusively = createMutex();
   const writeListeners = new Set();
   const deferredUpdates = [];
   let areWorkEntriesLoaded = false;
@@ -40,11 +40,11 @@ export async function openReplica(options) {
   await workspaceStorage.loadTables(EAGER_TABLES);
   EAGER_TABLES.forEach(refreshTable);
 
-  async function runWhileOpen(task) {
+  async function runWhileOpen(operation) {
     if (isClosed) {
       throw new AppError('storage_write_failed', `the replica of userId=${identity.userId} is closed`);
     }
-    return runExclusively(task);
+    return runExclusively(operation);
   }
 
   async function ensureWorkEntriesLoaded() {
@@ -96,7 +96,7 @@ export async function openReplica(options) {
       await ensureWorkEntriesLoaded();
       const context = createContext();
       const update = buildUpdate(context);
-      await workspaceStorage.commit(update);
+      await workspaceStorage.commitUpdate(update);
       publishUpdate(update, context);
       return update;
     });

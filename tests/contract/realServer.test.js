@@ -65,11 +65,11 @@ test.each([
 
   await drainQueue(device);
 
-  const summarize = (workEntries) =>
+  const summarizeWorkEntries = (workEntries) =>
     workEntries.map(({ id, version, timeLines }) => [id, version, timeLines.length]).sort();
   expect(injectFault).toHaveBeenCalledTimes(1);
   expect(device.getSyncItems()[0]).toBeUndefined();
-  expect(summarize(await downloadNewEntries(fixture))).toEqual(summarize(backlog));
+  expect(summarizeWorkEntries(await downloadNewEntries(fixture))).toEqual(summarizeWorkEntries(backlog));
 });
 
 test('of three entries, the one that names an unknown order fails and the others arrive', async () => {

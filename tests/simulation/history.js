@@ -73,7 +73,7 @@ export async function runHistory(backend, seed, countEvent = () => {}) {
     }
   }
 
-  async function interleave() {
+  async function interleaveActions() {
     while (areFaultsEnabled && random.getBoolean(INTERLEAVE_PROBABILITY)) {
       await runStep().catch((error) => adapterErrors.push(error));
     }
@@ -91,7 +91,7 @@ export async function runHistory(backend, seed, countEvent = () => {}) {
   async function addDevice(membership) {
     const name = `device ${devices.length + 1}`;
     const onPushed = (items, results) => observePush(name, items, results).catch((error) => adapterErrors.push(error));
-    const hooks = { pickFault, interleave, onPushed };
+    const hooks = { pickFault, interleaveActions, onPushed };
     devices.push(await openSimulatedDevice({ name, server, membership, createId: random.createId, ...hooks }));
     await devices.at(-1).sync();
   }

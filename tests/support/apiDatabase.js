@@ -24,10 +24,10 @@ export async function createApiDatabase(environment) {
     return reply.result;
   }
 
-  async function drop() {
+  async function dropDatabase() {
     childProcess.stdin.end();
     await exitPromise;
   }
 
-  return { databaseUrl: await sendCommand('get_database_url'), sendCommand, drop };
+  return { databaseUrl: await sendCommand('get_database_url'), sendCommand, dropDatabase };
 }

@@ -51,7 +51,7 @@ export async function startApiServer({ environment: extraEnvironment } = {}) {
 
   async function stop() {
     await killProcesses();
-    await database.drop();
+    await database.dropDatabase();
     await rm(mediaDirectory, { recursive: true, force: true });
     await rm(mailDirectory, { recursive: true, force: true });
   }

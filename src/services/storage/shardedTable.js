@@ -32,7 +32,7 @@ export function createShardedTable(storage, keyPrefix) {
     return (shards[shardIndex] ?? []).filter((record) => shardIndexById.get(record.id) === shardIndex);
   }
 
-  async function load(storedKeys) {
+  async function loadShards(storedKeys) {
     const shardIndexes = storedKeys
       .filter((key) => key.startsWith(keyPrefix))
       .map((key) => Number(key.slice(keyPrefix.length)))
@@ -92,5 +92,5 @@ export function createShardedTable(storage, keyPrefix) {
     };
   }
 
-  return { recordsById, load, prepareWrite };
+  return { recordsById, loadShards, prepareWrite };
 }

@@ -45,7 +45,7 @@ async function checkFormatVersion(storage) {
   }
 }
 
-/** Opens the storage database of one workspace. The caller runs loadTables and commit one at a time. */
+/** Opens the storage database of one workspace. The caller runs loadTables and commitUpdate one at a time. */
 export async function openWorkspaceStorage(storage) {
   await checkFormatVersion(storage);
   const storedKeys = await storage.getAllKeys();
@@ -89,7 +89,7 @@ export async function openWorkspaceStorage(storage) {
 
   async function loadTables(tables) {
     for (const generation of getLiveGenerations()) {
-      await Promise.all(tables.map((table) => getTables(generation)[table].load(storedKeys)));
+      await Promise.all(tables.map((table) => getTables(generation)[table].loadShards(storedKeys)));
     }
   }
 
@@ -99,7 +99,7 @@ export async function openWorkspaceStorage(storage) {
    *
    * @param {StorageUpdate} update
    */
-  async function commit({ confirmedRecords = {}, savedItems = [], removedItems = [], syncState: stateChanges }) {
+  async function commitUpdate({ confirmedRecords = {}, savedItems = [], removedItems = [], syncState: stateChanges }) {
     const nextState = { ...syncState, ...stateChanges };
     const tables = getTables(nextState.pullGeneration);
     const writes = Object.entries(confirmedRecords).map(([table, records]) => tables[table].prepareWrite(records));
@@ -128,6 +128,6 @@ export async function openWorkspaceStorage(storage) {
     /** Returns the live Map from id to confirmed record, deleted records included. */
     getConfirmedRecords: (table, generation = syncState.generation) => getTables(generation)[table].recordsById,
     loadTables,
-    commit,
+    commitUpdate,
   };
 }

@@ -52,8 +52,8 @@ describe('records', () => {
     const customers = buildCustomers(200);
     const changedCustomer = { ...customers[70], version: 2, phone: '200' };
 
-    await workspaceStorage.commit({ confirmedRecords: { customers } });
-    await workspaceStorage.commit({ confirmedRecords: { customers: [changedCustomer] } });
+    await workspaceStorage.commitUpdate({ confirmedRecords: { customers } });
+    await workspaceStorage.commitUpdate({ confirmedRecords: { customers: [changedCustomer] } });
 
     expect([...(await reopen()).getConfirmedRecords('customers').values()]).toEqual(
       customers.with(70, changedCustomer),
@@ -64,7 +64,7 @@ describe('records', () => {
     const { workspaceStorage, reopen } = await createFixture();
     const fields = [buildField(), buildField({ boundary: null })];
 
-    await workspaceStorage.commit({ confirmedRecords: { fields } });
+    await workspaceStorage.commitUpdate({ confirmedRecords: { fields } });
 
     expect([...(await reopen()).getConfirmedRecords('fields').values()]).toEqual(fields);
   });
@@ -72,7 +72,7 @@ describe('records', () => {
   test('keeps every value under 1 MB when records are large', async () => {
     const { storage, workspaceStorage } = await createFixture();
 
-    await workspaceStorage.commit({
+    await workspaceStorage.commitUpdate({
       confirmedRecords: { customers: buildCustomers(70, { name: '€'.repeat(40_000) }) },
     });
 
@@ -85,8 +85,8 @@ describe('records', () => {
     const customers = buildCustomers(70);
     const grownCustomers = customers.map((customer) => ({ ...customer, version: 2, name: 'x'.repeat(40_000) }));
 
-    await workspaceStorage.commit({ confirmedRecords: { customers } });
-    await workspaceStorage.commit({ confirmedRecords: { customers: grownCustomers } });
+    await workspaceStorage.commitUpdate({ confirmedRecords: { customers } });
+    await workspaceStorage.commitUpdate({ confirmedRecords: { customers: grownCustomers } });
 
     const loadedCustomers = (await reopen()).getConfirmedRecords('customers');
     expect(customers.map(({ id }) => loadedCustomers.get(id).version)).toEqual(Array(70).fill(2));
@@ -94,9 +94,9 @@ describe('records', () => {
 
   test('removes the records of a replaced generation', async () => {
     const { storage, workspaceStorage } = await createFixture();
-    await workspaceStorage.commit({ confirmedRecords: { customers: buildCustomers(1) } });
+    await workspaceStorage.commitUpdate({ confirmedRecords: { customers: buildCustomers(1) } });
 
-    await workspaceStorage.commit({ syncState: { generation: 1, pullGeneration: 1 } });
+    await workspaceStorage.commitUpdate({ syncState: { generation: 1, pullGeneration: 1 } });
 
     expect(await storage.getAllKeys()).toEqual(['formatVersion', 'syncState']);
   });
@@ -106,7 +106,7 @@ describe('queue', () => {
   test('loads more items than one call takes, in order', async () => {
     const { workspaceStorage, reopen } = await createFixture();
 
-    await workspaceStorage.commit({ savedItems: buildItems(1_200) });
+    await workspaceStorage.commitUpdate({ savedItems: buildItems(1_200) });
 
     expect((await reopen()).getSyncItems()).toMatchObject(buildItems(1_200));
   });
@@ -115,18 +115,18 @@ describe('queue', () => {
     const { storage, workspaceStorage, reopen } = await createFixture();
     failSecondWrite(storage);
 
-    await Promise.allSettled([workspaceStorage.commit({ savedItems: buildItems(1_200) })]);
-    await workspaceStorage.commit({ savedItems: [{ id: 'later' }] });
+    await Promise.allSettled([workspaceStorage.commitUpdate({ savedItems: buildItems(1_200) })]);
+    await workspaceStorage.commitUpdate({ savedItems: [{ id: 'later' }] });
 
     expect((await reopen()).getSyncItems()).toEqual([{ id: 'later', sequence: 0 }]);
   });
 
   test('does not load a removed item when the app was killed before its key was removed', async () => {
     const { storage, workspaceStorage, reopen } = await createFixture();
-    await workspaceStorage.commit({ savedItems: buildItems(1) });
+    await workspaceStorage.commitUpdate({ savedItems: buildItems(1) });
     jest.spyOn(storage, 'removeMany').mockResolvedValueOnce();
 
-    await workspaceStorage.commit({ removedItems: workspaceStorage.getSyncItems() });
+    await workspaceStorage.commitUpdate({ removedItems: workspaceStorage.getSyncItems() });
 
     expect((await reopen()).getSyncItems()).toEqual([]);
   });
