@@ -9,10 +9,10 @@ const RESPONSES_BY_FAULT = {
 };
 
 /**
- * Returns an axios adapter that reaches server unreliably. `interleave` runs other steps of the history while the
+ * Returns an axios adapter that reaches server unreliably. `interleaveActions` runs other steps of the history while the
  * request and while the reply is in flight. `onPushed` gets every result that the server gave.
  */
-export function createFaultyAdapter(server, { pickFault, interleave, onPushed }) {
+export function createFaultyAdapter(server, { pickFault, interleaveActions, onPushed }) {
   const sendToServer = server.httpAdapter ?? getAdapter('http');
   const expiredAuthorizations = new Set();
 
@@ -32,12 +32,12 @@ export function createFaultyAdapter(server, { pickFault, interleave, onPushed })
     if (fault === 'expiredToken' && config.headers.Authorization) {
       expiredAuthorizations.add(config.headers.Authorization);
     }
-    await interleave();
+    await interleaveActions();
     if (fault === 'lostRequest') {
       throw new Error('the request was lost');
     }
     const response = RESPONSES_BY_FAULT[fault] ?? (await forwardRequest(config));
-    await interleave();
+    await interleaveActions();
     if (fault === 'lostReply') {
       throw new Error('the reply was lost');
     }
