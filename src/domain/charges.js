@@ -12,6 +12,9 @@ import { calculateBillableMinutes, calculateMinutes, isOpen } from './timeLines'
  * @property {string | null} costRate Null where the server hides costs.
  */
 
+/** The rate of a task's cost, and of time that is not billed. */
+export const NO_RATE = '0';
+
 function getBilledUnits({ areaHa, timeLines, quantityLines }, unitBasis) {
   switch (unitBasis) {
     case 'ha':
@@ -30,7 +33,7 @@ function buildTaskCharge(workEntry, taskTemplate) {
     line: null,
     ...getBilledUnits(workEntry, taskTemplate.unitBasis),
     billingRate: workEntry.billingRates?.[taskTemplate.id] ?? taskTemplate.pricePerUnit,
-    costRate: '0',
+    costRate: NO_RATE,
   };
 }
 
@@ -41,7 +44,7 @@ function buildTimeCharge(workEntry, timeLine, resource, isBilled) {
     line: timeLine,
     quantity: calculateMinutes(timeLine),
     unit: 'minute',
-    billingRate: isBilled ? (workEntry.billingRates?.[resource.id] ?? resource.billPerHour) : '0',
+    billingRate: isBilled ? (workEntry.billingRates?.[resource.id] ?? resource.billPerHour) : NO_RATE,
     costRate: workEntry.costRates?.[resource.id] ?? resource.costPerHour,
   };
 }

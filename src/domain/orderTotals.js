@@ -1,6 +1,6 @@
 import { findByIds } from './collections';
 import { getOrderWorkEntries } from './orderRules';
-import { calculateTotals } from './pricing';
+import { calculateRevenue, calculateTotals } from './pricing';
 import { sumAreas } from './workedArea';
 import { isCounted } from './workEntryState';
 
@@ -29,7 +29,7 @@ export function calculateInvoiceAmount(records, order) {
 
 export function sumAcceptedRevenue(records, workEntries) {
   const acceptedEntries = workEntries.filter((workEntry) => workEntry.status === 'accepted');
-  return roundAmount(calculateTotals(records, acceptedEntries).revenue);
+  return roundAmount(calculateRevenue(records, acceptedEntries));
 }
 
 /** Returns margin as a whole percentage of revenue, or null without revenue. */

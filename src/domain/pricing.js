@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { minutesInHour } from 'date-fns/constants';
 
-import { listCharges } from './charges';
+import { listCharges, NO_RATE } from './charges';
 import { sumDecimals } from './decimals';
 import { isCounted } from './workEntryState';
 
@@ -12,25 +12,32 @@ const COST_CATEGORIES = ['staff', 'machine', 'consumable'];
 /** A rate has four decimal places and a converted quantity six. */
 const PRODUCT_DECIMAL_PLACES = 10;
 
+function sumProducts(quantitiesByRate) {
+  return sumDecimals(Array.from(quantitiesByRate, ([rate, quantity]) => new Big(rate).times(quantity)));
+}
+
 /**
- * Returns the sum of quantity × rate, or null if a rate is hidden. Minutes are summed per rate, as integers, and
- * divided by 60 once, at the end.
+ * Returns the sum of quantity × rate, or null if a rate is hidden. Quantities are summed per rate and multiplied once.
+ * Minutes are summed as integers, and divided by 60 once, at the end.
  */
 function sumCharges(charges, rateName) {
   const minutesByRate = new Map();
-  const amounts = [];
+  const quantitiesByRate = new Map();
   for (const { quantity, unit, [rateName]: rate } of charges) {
     if (rate === null) {
       return null;
     }
+    if (rate === NO_RATE) {
+      continue;
+    }
     if (unit === 'minute') {
       minutesByRate.set(rate, (minutesByRate.get(rate) ?? 0) + quantity);
     } else {
-      amounts.push(new Big(quantity).times(rate));
+      quantitiesByRate.set(rate, quantitiesByRate.get(rate)?.plus(quantity) ?? new Big(quantity));
     }
   }
-  const minuteAmounts = [...minutesByRate].map(([rate, minutes]) => new Big(rate).times(minutes));
-  return sumDecimals(minuteAmounts).div(minutesInHour).plus(sumDecimals(amounts));
+  const amount = sumProducts(quantitiesByRate);
+  return minutesByRate.size === 0 ? amount : sumProducts(minutesByRate).div(minutesInHour).plus(amount);
 }
 
 /**
@@ -84,6 +91,11 @@ export function calculatePriceLines(workEntry, lookups) {
 /** Returns the totals of the workEntries that are not drafts. */
 export function calculateTotals(records, workEntries) {
   return calculateChargeTotals(listCountedCharges(records, workEntries));
+}
+
+/** Returns the revenue of calculateTotals, in about half of its time. */
+export function calculateRevenue(records, workEntries) {
+  return sumCharges(listCountedCharges(records, workEntries), 'billingRate');
 }
 
 /** Returns the cost of the workEntries that are not drafts as `{ staff, machine, consumable }`. */

@@ -32,7 +32,7 @@ export function convertQuantity({ quantity, unit }, targetUnit) {
   if (factor === undefined) {
     throw new RangeError(`unit=${unit} does not convert to targetUnit=${targetUnit}`);
   }
-  return new Big(quantity).times(factor);
+  return unit === targetUnit ? new Big(quantity) : new Big(quantity).times(factor);
 }
 
 /** Returns the production that a template with unitBasis tonne or piece bills, as a Big. */

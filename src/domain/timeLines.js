@@ -41,6 +41,9 @@ export function calculateCoveredMilliseconds(span, otherSpans) {
 
 /** Returns the net minutes of the closed lines, counting time that several lines share once. */
 export function sumDistinctMinutes(timeLines) {
+  if (timeLines.length < 2) {
+    return sumMinutes(timeLines);
+  }
   const spans = timeLines
     .map((timeLine) => ({ ...getSpan(timeLine), minutes: calculateMinutes(timeLine) }))
     .filter((span) => span.minutes > 0)

@@ -1,7 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import { groupBy } from './collections';
-import { calculateCoveredMilliseconds, getSpan, isOpen } from './timeLines';
+import { isOpen } from './timeLines';
 import { getFirstStartAt } from './workEntryRules';
 
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
@@ -30,15 +30,21 @@ function indexLines(workEntries) {
   return new Map([...linesByResourceId].map(([resourceId, lines]) => [resourceId, groupBy(lines, ({ date }) => date)]));
 }
 
-/** UTC instants sort as text. Lines that share several days meet on each, and count on the first. */
+/** UTC instants sort as text. */
+function getLaterStartAt(first, second) {
+  return first.startAt > second.startAt ? first.startAt : second.startAt;
+}
+
+/** Lines that share several days meet on each, and count on the first. */
 function isFirstOverlapDate(date, first, second) {
-  const laterStartAt = first.startAt > second.startAt ? first.startAt : second.startAt;
+  const laterStartAt = getLaterStartAt(first, second);
   return laterStartAt < first.endAt && laterStartAt < second.endAt && laterStartAt.startsWith(date);
 }
 
 /** The longer pause is taken to lie in the shared span, as it is for worked hours. */
 function calculateSharedMinutes(first, second) {
-  const sharedMilliseconds = calculateCoveredMilliseconds(getSpan(first), [getSpan(second)]);
+  const earlierEndAt = first.endAt < second.endAt ? first.endAt : second.endAt;
+  const sharedMilliseconds = Date.parse(earlierEndAt) - Date.parse(getLaterStartAt(first, second));
   return Math.floor(sharedMilliseconds / millisecondsInMinute) - Math.max(first.pauseMinutes, second.pauseMinutes);
 }
 
