@@ -30,7 +30,10 @@ export async function openReplica(options) {
   const { storage, createId, getNow, identity, isLocalOnly = false, onRecordsChanged, onQueueChanged } = options;
   const workspaceStorage = await openWorkspaceStorage(storage);
   const { getSyncItems, getSyncState, getConfirmedRecords } = workspaceStorage;
-  const { getRecords, refreshTable, refreshUpdatedRecords } = createVisibleRecords(workspaceStorage, identity);
+  const { getRecords, loadTable, refreshTable, refreshUpdatedRecords } = createVisibleRecords(
+    workspaceStorage,
+    identity,
+  );
   const runExclusively = createMutex();
   const writeListeners = new Set();
   const deferredUpdates = [];
@@ -38,7 +41,7 @@ export async function openReplica(options) {
   let isClosed = false;
 
   await workspaceStorage.loadTables(EAGER_TABLES);
-  EAGER_TABLES.forEach(refreshTable);
+  EAGER_TABLES.forEach(loadTable);
 
   async function runWhileOpen(operation) {
     if (isClosed) {
@@ -50,7 +53,7 @@ export async function openReplica(options) {
   async function ensureWorkEntriesLoaded() {
     if (!areWorkEntriesLoaded) {
       await workspaceStorage.loadTables(['workEntries']);
-      refreshTable('workEntries');
+      loadTable('workEntries');
       areWorkEntriesLoaded = true;
       onRecordsChanged?.(getRecords());
     }

@@ -37,13 +37,28 @@ export function createVisibleRecords(workspaceStorage, identity) {
     }
   }
 
+  function listQueuedIds(table) {
+    return workspaceStorage
+      .getSyncItems()
+      .filter((syncItem) => syncItem.table === table)
+      .map(({ recordId }) => recordId);
+  }
+
+  /** Fills a table that is still empty. It compares no record, which makes it faster than refreshTable. */
+  function loadTable(table) {
+    const recordsById = new Map();
+    workspaceStorage.getConfirmedRecords(table).forEach((record) => {
+      if (!record.deletedAt) {
+        recordsById.set(record.id, record);
+      }
+    });
+    records = { ...records, [table]: recordsById };
+    refreshRecords(table, listQueuedIds(table));
+  }
+
   function refreshTable(table) {
-    const queuedItems = workspaceStorage.getSyncItems().filter((syncItem) => syncItem.table === table);
-    refreshRecords(table, [
-      ...workspaceStorage.getConfirmedRecords(table).keys(),
-      ...queuedItems.map(({ recordId }) => recordId),
-      ...records[table].keys(),
-    ]);
+    const confirmedIds = workspaceStorage.getConfirmedRecords(table).keys();
+    refreshRecords(table, [...confirmedIds, ...listQueuedIds(table), ...records[table].keys()]);
   }
 
   /** @param {import('@services/storage/workspaceStorage').StorageUpdate[]} updates Committed updates. */
@@ -56,5 +71,5 @@ export function createVisibleRecords(workspaceStorage, identity) {
     }
   }
 
-  return { getRecords: () => records, refreshTable, refreshUpdatedRecords };
+  return { getRecords: () => records, loadTable, refreshTable, refreshUpdatedRecords };
 }

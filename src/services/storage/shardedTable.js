@@ -16,20 +16,29 @@ function serializeShard(records) {
  */
 export function createShardedTable(storage, keyPrefix) {
   const recordsById = new Map();
-  const shardIndexById = new Map();
   const shards = [];
+  // Built when a stored record first changes, so that it does not delay the first screen.
+  let shardIndexById = null;
+
+  /** Omits a record that another shard supersedes. */
+  function copyShard(shardIndex) {
+    return (shards[shardIndex] ?? []).filter((record) => recordsById.get(record.id) === record);
+  }
+
+  function findShardIndex(recordId) {
+    if (!shardIndexById) {
+      shardIndexById = new Map();
+      shards.forEach((_, shardIndex) => copyShard(shardIndex).forEach(({ id }) => shardIndexById.set(id, shardIndex)));
+    }
+    return shardIndexById.get(recordId);
+  }
 
   function setShard(shardIndex, records) {
     shards[shardIndex] = records;
     for (const record of records) {
       recordsById.set(record.id, record);
-      shardIndexById.set(record.id, shardIndex);
+      shardIndexById?.set(record.id, shardIndex);
     }
-  }
-
-  /** Omits a record that another shard supersedes. */
-  function copyShard(shardIndex) {
-    return (shards[shardIndex] ?? []).filter((record) => shardIndexById.get(record.id) === shardIndex);
   }
 
   async function loadShards(storedKeys) {
@@ -58,8 +67,8 @@ export function createShardedTable(storage, keyPrefix) {
 
     let lastIndex = Math.max(shards.length - 1, 0);
     for (const record of records) {
-      if (shardIndexById.has(record.id)) {
-        const shard = editShard(shardIndexById.get(record.id));
+      if (recordsById.has(record.id)) {
+        const shard = editShard(findShardIndex(record.id));
         shard[shard.findIndex(({ id }) => id === record.id)] = record;
       } else {
         const lastShard = changedShards.get(lastIndex) ?? shards[lastIndex] ?? [];
