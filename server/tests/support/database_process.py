@@ -3,6 +3,7 @@
 Each input line is `{"command", "arguments"}`. Each output line is `{"result"}` or `{"error"}`.
 """
 
+import gc
 import json
 import sys
 import traceback
@@ -47,6 +48,8 @@ class DatabaseCommands:
 
 
 def main():
+    # Collections would scan the millions of objects of a large workspace again and again.
+    gc.disable()
     password_context.update(bcrypt_sha256__rounds=4)
     with ExitStack() as exit_stack:
         commands = DatabaseCommands(exit_stack)
