@@ -10,15 +10,18 @@ from sqlalchemy import Engine, create_engine
 from sqlalchemy.orm import Session
 
 # Requests beyond this count wait without holding a thread. Without the limit, threads and connections deadlock.
-# Each of the three dependencies below counts separately.
+# Each of the four dependencies below counts separately.
 MAX_CONCURRENT_SESSIONS = 3
-POOL_SIZE = 3 * MAX_CONCURRENT_SESSIONS
+POOL_SIZE = 4 * MAX_CONCURRENT_SESSIONS
+# For the short sessions of sockets, imports and rate limits.
+MAX_POOL_OVERFLOW = 7
 
 
 def create_database_engine(database_url: str) -> Engine:
     return create_engine(
         database_url,
         pool_size=POOL_SIZE,
+        max_overflow=MAX_POOL_OVERFLOW,
         pool_pre_ping=True,
         hide_parameters=True,
         json_serializer=lambda value: to_json(value).decode(),
@@ -43,6 +46,10 @@ def get_session(request: Request) -> Iterator[Session]:
         yield session
 
 
+async def get_engine(request: Request) -> AsyncIterator[Engine]:
+    yield request.app.state.engine
+
+
 async def get_snapshot_engine(request: Request) -> AsyncIterator[Engine]:
     yield request.app.state.snapshot_engine
 
@@ -50,8 +57,10 @@ async def get_snapshot_engine(request: Request) -> AsyncIterator[Engine]:
 # scope="function" commits before the response is sent, so a failed commit answers 500.
 SessionDependency = Annotated[Session, Depends(get_session, scope="function", max_concurrency=MAX_CONCURRENT_SESSIONS)]
 
-# Every query of a session on this engine reads the same snapshot. The endpoint opens that session in its own thread,
-# which saves two thread switches per pull.
+# For the sync endpoints. Each opens and commits its session in its own thread, which saves several thread switches.
+EngineDependency = Annotated[Engine, Depends(get_engine, scope="function", max_concurrency=MAX_CONCURRENT_SESSIONS)]
+
+# Every query of a session on this engine reads the same snapshot.
 SnapshotEngineDependency = Annotated[
     Engine, Depends(get_snapshot_engine, scope="function", max_concurrency=MAX_CONCURRENT_SESSIONS)
 ]

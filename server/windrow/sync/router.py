@@ -1,9 +1,9 @@
 from fastapi import APIRouter, Response
 from sqlalchemy.orm import Session
 
-from windrow.auth.dependencies import AccessClaimsDependency, MembershipDependency
+from windrow.auth.dependencies import AccessClaimsDependency
 from windrow.auth.service import authenticate_membership
-from windrow.core.database import SessionDependency, SnapshotEngineDependency
+from windrow.core.database import EngineDependency, SnapshotEngineDependency
 from windrow.core.limits import MAX_PUSH_BYTES
 from windrow.sync.pull_service import pull_page
 from windrow.sync.push_service import push_items
@@ -22,7 +22,9 @@ def pull_changes(
     return Response(page_json, media_type="application/json", headers={"Cache-Control": "no-store"})
 
 
-@router.post("/push")
-def push_changes(body: PushRequest, membership: MembershipDependency, session: SessionDependency) -> PushResponse:
+@router.post("/push", response_model=PushResponse)
+def push_changes(body: PushRequest, claims: AccessClaimsDependency, engine: EngineDependency) -> Response:
     """Apply each item at most once. An invalid item is rejected alone, unless it has no valid id."""
-    return PushResponse(results=push_items(session, membership, body.items))
+    with Session(engine) as session, session.begin():
+        results = push_items(session, authenticate_membership(session, claims), body.items)
+    return Response(PushResponse(results=results).model_dump_json(by_alias=True), media_type="application/json")
