@@ -6,12 +6,22 @@ const STEP_DEGREES = 0.0001;
 const form = document.querySelector('form');
 const inputs = form.elements;
 
-function showSettings({ isAirplaneMode, locationPermission, hasGpsSignal, lat, lng }) {
+function showSettings({
+  isAirplaneMode,
+  locationPermission,
+  isLocationServiceEnabled,
+  hasGpsSignal,
+  lat,
+  lng,
+  fontScale,
+}) {
   inputs.isAirplaneMode.checked = isAirplaneMode;
   inputs.locationPermission.value = locationPermission;
+  inputs.isLocationServiceEnabled.checked = isLocationServiceEnabled;
   inputs.hasGpsSignal.checked = hasGpsSignal;
   inputs.lat.value = lat.toFixed(6);
   inputs.lng.value = lng.toFixed(6);
+  inputs.fontScale.value = fontScale;
 }
 
 function saveSettings() {
@@ -19,9 +29,11 @@ function saveSettings() {
     updateDeviceSettings({
       isAirplaneMode: inputs.isAirplaneMode.checked,
       locationPermission: inputs.locationPermission.value,
+      isLocationServiceEnabled: inputs.isLocationServiceEnabled.checked,
       hasGpsSignal: inputs.hasGpsSignal.checked,
       lat: inputs.lat.valueAsNumber,
       lng: inputs.lng.valueAsNumber,
+      fontScale: Number(inputs.fontScale.value),
     });
   }
 }

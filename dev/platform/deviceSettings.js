@@ -8,9 +8,11 @@ export const DEVICE_SETTINGS_KEY = 'preview-device-settings';
 const DEFAULT_DEVICE_SETTINGS = {
   isAirplaneMode: false,
   locationPermission: 'granted',
+  isLocationServiceEnabled: true,
   hasGpsSignal: true,
   ...SAMPLE_POSITION,
   accuracyMeters: 4,
+  fontScale: 1,
 };
 
 export function getDeviceSettings() {

@@ -13,15 +13,17 @@ function requestPermission() {
   return getPermission();
 }
 
-function watchPosition(options, onPosition) {
-  function reportPosition({ locationPermission, hasGpsSignal, lat, lng, accuracyMeters }) {
-    if (locationPermission === 'granted' && hasGpsSignal) {
+function watchPosition(options, onPosition, onError) {
+  function reportPosition({ locationPermission, isLocationServiceEnabled, hasGpsSignal, lat, lng, accuracyMeters }) {
+    if (!isLocationServiceEnabled) {
+      onError(new Error('no position, because isLocationServiceEnabled=false'));
+    } else if (locationPermission === 'granted' && hasGpsSignal) {
       onPosition({ lat, lng, accuracyMeters });
     }
   }
   reportPosition(getDeviceSettings());
   return subscribeToDeviceSettings(
-    ['locationPermission', 'hasGpsSignal', 'lat', 'lng', 'accuracyMeters'],
+    ['locationPermission', 'isLocationServiceEnabled', 'hasGpsSignal', 'lat', 'lng', 'accuracyMeters'],
     reportPosition,
   );
 }

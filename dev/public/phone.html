@@ -11,6 +11,11 @@
         padding: 44px 0 20px !important;
       }
 
+      [data-font-scaled] {
+        font-size: var(--font-size) !important;
+        line-height: var(--line-height) !important;
+      }
+
       .camera-cutout,
       .home-indicator {
         position: fixed;

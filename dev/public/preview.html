@@ -11,7 +11,7 @@
     <form>
       <header>
         <h1>Windrow preview</h1>
-        <p>Network and GPS are simulated. The terminal shows the dev logins.</p>
+        <p>Network, GPS and text size are simulated. The terminal shows the dev logins.</p>
       </header>
       <fieldset>
         <legend>Network</legend>
@@ -27,6 +27,9 @@
       </fieldset>
       <fieldset>
         <legend>Position</legend>
+        <label class="switch"
+          >Location service <input type="checkbox" role="switch" name="isLocationServiceEnabled"
+        /></label>
         <label class="switch">GPS signal <input type="checkbox" role="switch" name="hasGpsSignal" /></label>
         <div class="row">
           <label>Latitude <input type="number" name="lat" min="-90" max="90" step="any" required /></label>
@@ -37,6 +40,14 @@
           <button type="button" aria-label="Walk north" data-axis="lat" data-sign="1">↑</button>
           <button type="button" aria-label="Walk south" data-axis="lat" data-sign="-1">↓</button>
           <button type="button" aria-label="Walk east" data-axis="lng" data-sign="1">→</button>
+        </div>
+      </fieldset>
+      <fieldset>
+        <legend>Text size</legend>
+        <div class="row">
+          <label class="option"><input type="radio" name="fontScale" value="1" />100 %</label>
+          <label class="option"><input type="radio" name="fontScale" value="1.5" />150 %</label>
+          <label class="option"><input type="radio" name="fontScale" value="2" />200 %</label>
         </div>
       </fieldset>
       <a href="/office.html" target="_blank">Open the office client</a>
