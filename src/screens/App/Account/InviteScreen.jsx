@@ -18,7 +18,7 @@ import { RoleSection } from './RoleSection';
 import { StaffLinkInput } from './StaffLinkInput';
 import { useCloseScreen } from './useCloseScreen';
 import { ConnectionNotice } from '../shared/ConnectionNotice';
-import { FormScreen } from '../shared/FormScreen';
+import { OwnerFormScreen } from '../shared/OwnerFormScreen';
 
 const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value, label }));
 
@@ -48,7 +48,7 @@ export function InviteScreen() {
   }
 
   return (
-    <FormScreen title={t('invite.title')} form={form} submitLabel={t('invite.submit')}>
+    <OwnerFormScreen title={t('invite.title')} form={form} submitLabel={t('invite.submit')}>
       <ConnectionNotice />
       <Card isPadded>
         <EmailInput
@@ -64,6 +64,6 @@ export function InviteScreen() {
       <Section isPadded title={t('invite.language')}>
         <SegmentedControl label={t('invite.language')} options={LANGUAGE_OPTIONS} {...form.getInputProps('language')} />
       </Section>
-    </FormScreen>
+    </OwnerFormScreen>
   );
 }

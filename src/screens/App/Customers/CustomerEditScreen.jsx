@@ -17,8 +17,8 @@ import { useRecord } from '@hooks/useRecords';
 import { useRepository } from '@hooks/useRepository';
 import { createCustomerRepository } from '@repositories/customerRepository';
 
-import { FormScreen } from '../shared/FormScreen';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { OwnerFormScreen } from '../shared/OwnerFormScreen';
 import { PositionInput } from '../shared/PositionInput';
 
 const EMPTY_CUSTOMER = { name: '', town: '', lat: null, lng: null };
@@ -61,7 +61,11 @@ export function CustomerEditScreen({ route }) {
   }
 
   return (
-    <FormScreen title={t(baseCustomer ? 'detail.edit' : 'form.newTitle')} subtitle={baseCustomer?.name} form={form}>
+    <OwnerFormScreen
+      title={t(baseCustomer ? 'detail.edit' : 'form.newTitle')}
+      subtitle={baseCustomer?.name}
+      form={form}
+    >
       <Card isPadded>
         <AppTextInput
           autoFocus={!baseCustomer}
@@ -90,6 +94,6 @@ export function CustomerEditScreen({ route }) {
           }
         />
       </Section>
-    </FormScreen>
+    </OwnerFormScreen>
   );
 }

@@ -14,7 +14,7 @@ import { useCompany } from '@hooks/useRecords';
 import { useRepository } from '@hooks/useRepository';
 import { createCompanyRepository } from '@repositories/companyRepository';
 
-import { FormScreen } from '../shared/FormScreen';
+import { OwnerFormScreen } from '../shared/OwnerFormScreen';
 import { PositionInput } from '../shared/PositionInput';
 
 const MONTH_NUMBERS = Array.from({ length: 12 }, (_, index) => index + 1);
@@ -38,7 +38,7 @@ export function CompanySettingsScreen({ navigation }) {
   }
 
   return (
-    <FormScreen title={t('links.CompanySettings')} form={form}>
+    <OwnerFormScreen title={t('links.CompanySettings')} form={form}>
       <Card isPadded>
         <AppTextInput label={t('company.name')} autoCapitalize="words" {...form.getInputProps('name')} />
         <PositionInput label={t('company.homePoint')} value={getHomePosition(form.values)} onChange={setHomePosition} />
@@ -60,6 +60,6 @@ export function CompanySettingsScreen({ navigation }) {
           {...form.getInputProps('shareCostsWithWorkers')}
         />
       </Card>
-    </FormScreen>
+    </OwnerFormScreen>
   );
 }

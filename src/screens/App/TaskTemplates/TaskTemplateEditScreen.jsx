@@ -18,6 +18,7 @@ import { useUpdateTaskTemplate } from './useUpdateTaskTemplate';
 import { ActiveSwitchCard } from '../MasterData/ActiveSwitchCard';
 import { FixedChoiceInput } from '../MasterData/FixedChoiceInput';
 import { FormScreen } from '../shared/FormScreen';
+import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
 
 const EMPTY_TASK_TEMPLATE = {
   name: '',
@@ -50,9 +51,13 @@ export function TaskTemplateEditScreen({ route, navigation }) {
     },
   });
   const { unitBasis } = form.values;
+  const title = taskTemplate?.name ?? t(parent ? 'taskTemplates.extend' : 'taskTemplates.add');
 
+  if (!isOwner && !parent) {
+    return <OwnerOnlyScreen title={title} />;
+  }
   return (
-    <FormScreen title={taskTemplate?.name ?? t(parent ? 'taskTemplates.extend' : 'taskTemplates.add')} form={form}>
+    <FormScreen title={title} form={form}>
       {parent && <Notice message={t('taskTemplates.extendIntro', { name: parent.name })} />}
       <Card isPadded>
         <AppTextInput label={t('inputs.name')} {...form.getInputProps('name')} />
