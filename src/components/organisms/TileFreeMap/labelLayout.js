@@ -61,6 +61,17 @@ function isOnCanvas({ field, lineCount, left, top, width }, size) {
   );
 }
 
+function areOverlapping(label, otherLabel) {
+  const getCenterX = ({ left, width }) => left + width / 2;
+  const getBottom = ({ top, lineCount }) => top + lineCount * LABEL_LINE_HEIGHT_DP;
+  const getHalfWidth = ({ field, lineCount }) => estimateTextWidth(field.name, lineCount) / 2;
+  return (
+    label.top < getBottom(otherLabel) &&
+    otherLabel.top < getBottom(label) &&
+    Math.abs(getCenterX(label) - getCenterX(otherLabel)) < getHalfWidth(label) + getHalfWidth(otherLabel)
+  );
+}
+
 /** Returns `{ field, lineCount, left, top, width }` for each name that fits in its field, clear of symbolPositions. */
 export function layOutLabels(shapes, { camera, size }, symbolPositions) {
   const symbolPoints = symbolPositions.map((position) => projectPosition(camera, position));
@@ -68,5 +79,6 @@ export function layOutLabels(shapes, { camera, size }, symbolPositions) {
     .filter(({ sizeDp }) => sizeDp >= MIN_FIELD_SIZE_DP)
     .flatMap((shape) => fitLabel(shape, 1, camera, symbolPoints) ?? fitLabel(shape, 2, camera, symbolPoints) ?? [])
     .filter((label) => isOnCanvas(label, size))
-    .slice(0, MAX_LABEL_COUNT);
+    .slice(0, MAX_LABEL_COUNT)
+    .filter((label, index, labels) => !labels.slice(0, index).some((otherLabel) => areOverlapping(label, otherLabel)));
 }

@@ -38,3 +38,11 @@ test('a label stays out of a hole', () => {
 
   expect(layOutLabel({ side: 400, holes }).left).toBeGreaterThan(projectPosition(camera, buildPosition(250, 0)).x);
 });
+
+test('a label that would cover an earlier label is left out', () => {
+  const shapes = ['Long Meadow', 'Mill Field'].map((name) =>
+    projectField(camera, buildSquareField({ side: 200, name })),
+  );
+
+  expect(layOutLabels(shapes, { camera, size }, []).map(({ field }) => field.name)).toEqual(['Long Meadow']);
+});
