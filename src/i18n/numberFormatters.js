@@ -79,7 +79,7 @@ export function createNumberFormatters({ locale, currency, t }) {
     formatDuration,
     formatDistance,
     formatArea: (areaHa) => `${formatNumber(areaHa, 2, 2)}\u00a0ha`,
-    formatPercent: (percent) => `${formatNumber(percent)}\u00a0%`,
+    formatPercent: (percent) => `${formatNumber(percent).replace('-', MINUS_SIGN)}\u00a0%`,
     formatDecimalInput: (decimal) => (decimal ? formatDecimalInput(decimal, locale) : ''),
   };
 }

@@ -15,7 +15,7 @@ function applyPlainHeader(colors) {
 }
 
 /** Returns one colour set, and the Paper and React Navigation themes derived from it. */
-export function createAppTheme({ isDark, isWideLayout }) {
+export function createAppTheme({ isDark, isWideLayout, isLargeText = false }) {
   const baseColors = isDark ? darkColors : lightColors;
   const colors = isWideLayout ? applyPlainHeader(baseColors) : baseColors;
   const paperTheme = isDark ? MD3DarkTheme : MD3LightTheme;
@@ -24,6 +24,7 @@ export function createAppTheme({ isDark, isWideLayout }) {
   return {
     isDark,
     isWideLayout,
+    isLargeText,
     colors,
     paperTheme: { ...paperTheme, colors: { ...paperTheme.colors, ...colors } },
     navigationTheme: {

@@ -26,3 +26,9 @@ export const typography = {
 
 /** Caps the system text scale in bars of a fixed height, as the platforms' own bars do. */
 export const BAR_MAX_FONT_SCALE = 1.3;
+
+/** Caps the system text scale of the `display` variant, which would otherwise break a number across lines. */
+export const DISPLAY_MAX_FONT_SCALE = 1.3;
+
+/** From this system text scale, the theme has isLargeText, and parts that stand side by side are stacked. */
+export const LARGE_TEXT_MIN_FONT_SCALE = 1.5;

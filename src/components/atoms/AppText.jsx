@@ -1,7 +1,7 @@
 import { Text } from 'react-native';
 
 import { useTheme } from '@context/ThemeContext';
-import { typography } from '@themes/typography';
+import { DISPLAY_MAX_FONT_SCALE, typography } from '@themes/typography';
 
 const MUTED_VARIANTS = ['secondary', 'secondaryAmount', 'caption'];
 
@@ -13,7 +13,12 @@ export function AppText({ variant = 'body', color, align, style, ...textProps })
   return (
     <Text
       android_hyphenationFrequency="normal"
-      style={[typography[variant], { color: colors[color ?? defaultColor], textAlign: align, flexShrink: 1 }, style]}
+      maxFontSizeMultiplier={variant === 'display' ? DISPLAY_MAX_FONT_SCALE : undefined}
+      style={[
+        typography[variant],
+        { color: colors[color ?? defaultColor], textAlign: align, flexShrink: 1, minWidth: 0 },
+        style,
+      ]}
       {...textProps}
     />
   );

@@ -8,6 +8,7 @@ import { BUTTON_VARIANTS } from './buttonVariants';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+/** With large text, a button with `flex` starts from its label's width, so that a wrapping Row can stack it. */
 export function Button({
   label,
   icon,
@@ -16,22 +17,29 @@ export function Button({
   flex,
   isLoading = false,
   isDisabled = false,
+  maxFontSizeMultiplier,
   style,
   ...touchableProps
 }) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { foreground, background } = BUTTON_VARIANTS[variant];
+  const flexStyle = flex && isLargeText ? { flexGrow: flex, flexShrink: 1 } : { flex };
 
   return (
     <Touchable
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}
-      style={[styles.button, styles[size], { backgroundColor: colors[background], flex }, style]}
+      style={[styles.button, styles[size], { backgroundColor: colors[background] }, flexStyle, style]}
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} />}
       {icon && !isLoading && <Icon icon={icon} color={foreground} size={size === 'large' ? 18 : 16} />}
-      <AppText variant={size === 'large' ? 'rowTitle' : 'label'} color={foreground} align="center">
+      <AppText
+        variant={size === 'large' ? 'rowTitle' : 'label'}
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+      >
         {label}
       </AppText>
     </Touchable>

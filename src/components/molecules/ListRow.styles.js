@@ -16,5 +16,6 @@ export const createStyles = (colors) =>
     },
     texts: { flex: 1, gap: 2 },
     trailing: { alignItems: 'flex-end', maxWidth: '50%' },
+    stackedValue: { alignItems: 'flex-start' },
     actions: { paddingRight: 14, paddingVertical: spacing.sm },
   });

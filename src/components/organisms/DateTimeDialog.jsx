@@ -13,7 +13,7 @@ export function DateTimeDialog({ title, message, isValid = true, onConfirm, onDi
     <Dialog title={title} message={message} onClose={onDismiss}>
       <Column gap="xl">
         {children}
-        <Row gap="sm">
+        <Row isWrapping>
           <Button
             label={t('actions.cancel')}
             testID="date-time-cancel"

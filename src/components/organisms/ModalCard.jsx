@@ -30,7 +30,11 @@ export function ModalCard({ label, isFullHeight = false, onClose, children }) {
         contentContainerStyle={[styles.card, { width }]}
         onDismiss={onClose}
       >
-        <View role="dialog" aria-label={label} style={isFullHeight ? { height: maxHeight } : { maxHeight }}>
+        <View
+          role="dialog"
+          aria-label={label}
+          style={[styles.content, isFullHeight ? { height: maxHeight } : { maxHeight }]}
+        >
           {children}
         </View>
       </Modal>

@@ -9,4 +9,5 @@ export const createStyles = (colors) =>
       backgroundColor: colors.surface,
       borderRadius: radius.sheet,
     },
+    content: { overflow: 'hidden', borderRadius: radius.sheet },
   });

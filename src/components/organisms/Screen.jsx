@@ -14,7 +14,8 @@ import { AppRefreshControl } from '../atoms/AppRefreshControl';
 
 /**
  * The frame of a screen: header, body and a fixed footer. The body scrolls and keeps a focused input above the
- * keyboard; a screen whose body is a list or a map sets isScrollable to false.
+ * keyboard; a screen whose body is a list or a map sets isScrollable to false. With isFooterInline, the footer follows
+ * a body that is shorter than the window.
  */
 export function Screen({
   title,
@@ -24,6 +25,7 @@ export function Screen({
   footer,
   maxWidth = sizes.contentWidth,
   isScrollable = true,
+  isFooterInline = false,
   onBack,
   onRefresh,
   children,
@@ -49,9 +51,10 @@ export function Screen({
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + spacing.xxxl}
           keyboardShouldPersistTaps="handled"
+          style={isFooterInline && styles.contentSized}
           contentContainerStyle={[
             styles.scrollContent,
-            { maxWidth, paddingBottom: spacing.xxl + (footer ? 0 : insets.bottom) },
+            { maxWidth, paddingBottom: isFooterInline ? spacing.sm : spacing.xxl + (footer ? 0 : insets.bottom) },
           ]}
           refreshControl={onRefresh && <AppRefreshControl onRefresh={onRefresh} />}
         >
@@ -61,7 +64,7 @@ export function Screen({
         <View style={[styles.fixedContent, { maxWidth }]}>{children}</View>
       )}
       {footer && (
-        <ScreenFooter maxWidth={maxWidth} onHeightChange={setFooterHeight}>
+        <ScreenFooter isInline={isFooterInline} maxWidth={maxWidth} onHeightChange={setFooterHeight}>
           {footer}
         </ScreenFooter>
       )}

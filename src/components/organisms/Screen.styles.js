@@ -14,5 +14,6 @@ export const createStyles = (colors) =>
       paddingHorizontal: spacing.lg,
       paddingTop: spacing.md,
     },
+    contentSized: { flexGrow: 0 },
     fixedContent: { flex: 1, alignSelf: 'center', width: '100%' },
   });

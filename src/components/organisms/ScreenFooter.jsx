@@ -9,7 +9,7 @@ import { useStyles } from '@context/ThemeContext';
 import { createStyles } from './ScreenFooter.styles';
 
 /** Holds a screen's main action at the bottom edge, and above the keyboard while that is open. */
-export function ScreenFooter({ maxWidth, onHeightChange, children }) {
+export function ScreenFooter({ isInline, maxWidth, onHeightChange, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
@@ -18,7 +18,7 @@ export function ScreenFooter({ maxWidth, onHeightChange, children }) {
   return (
     <KeyboardStickyView
       offset={{ opened: tabBarHeight + bottomInset }}
-      style={[styles.footer, { paddingBottom: bottomInset }]}
+      style={[!isInline && styles.footer, { paddingBottom: bottomInset }]}
     >
       <View
         style={[styles.content, { maxWidth }]}

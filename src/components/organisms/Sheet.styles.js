@@ -12,7 +12,7 @@ export const createStyles = (colors) =>
     },
     handle: { width: 40, backgroundColor: colors.outline, opacity: 0.4 },
     content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-    footerBackground: { backgroundColor: colors.surface },
+    footerBackground: { backgroundColor: colors.surface, borderTopColor: colors.border, borderTopWidth: 1 },
     footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
     wideContent: { paddingTop: spacing.md },
   });

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { useTheme } from '@context/ThemeContext';
+import { BAR_MAX_FONT_SCALE } from '@themes/typography';
 
 import { styles } from './ToastHost.styles';
 import { AppText } from '../atoms/AppText';
@@ -32,12 +33,18 @@ function ToastCard({ type, message, action, onHide }) {
   return (
     <Row gap="md" style={[styles.toast, { backgroundColor: colors[background] }]}>
       <Icon icon={icon} color={foreground} />
-      <AppText role="alert" variant="label" color={foreground} style={styles.message}>
+      <AppText
+        role="alert"
+        variant="label"
+        color={foreground}
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </AppText>
       {action && (
         <Touchable style={styles.action} onPress={handleAction}>
-          <AppText variant="label" color="inversePrimary">
+          <AppText variant="label" color="inversePrimary" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
             {action.label}
           </AppText>
         </Touchable>

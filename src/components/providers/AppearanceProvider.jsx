@@ -14,6 +14,7 @@ import { createI18n, resolveLanguage } from '@i18n/i18n';
 import { createAppTheme } from '@themes/appTheme';
 import { fontAssets } from '@themes/fontAssets';
 import { sizes } from '@themes/layout';
+import { LARGE_TEXT_MIN_FONT_SCALE } from '@themes/typography';
 
 /** Provides what every component needs: fonts, theme, texts, safe areas, gestures and the keyboard. */
 export function AppearanceProvider({ languageSetting = 'system', appearanceSetting = 'system', children }) {
@@ -21,9 +22,14 @@ export function AppearanceProvider({ languageSetting = 'system', appearanceSetti
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const systemAppearance = useColorScheme();
   const isDark = (appearanceSetting === 'system' ? systemAppearance : appearanceSetting) === 'dark';
-  const isWideLayout = useWindowDimensions().width >= sizes.wideLayoutMinWidth;
+  const { width, fontScale } = useWindowDimensions();
+  const isWideLayout = width >= sizes.wideLayoutMinWidth;
+  const isLargeText = fontScale >= LARGE_TEXT_MIN_FONT_SCALE;
   const language = resolveLanguage(languageSetting, getLanguageTags());
-  const theme = useMemo(() => createAppTheme({ isDark, isWideLayout }), [isDark, isWideLayout]);
+  const theme = useMemo(
+    () => createAppTheme({ isDark, isWideLayout, isLargeText }),
+    [isDark, isWideLayout, isLargeText],
+  );
   const i18n = useMemo(() => createI18n(language), [language]);
 
   // After a font error the system font is used.

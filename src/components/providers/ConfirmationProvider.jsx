@@ -25,7 +25,12 @@ export function ConfirmationProvider({ children }) {
     <ConfirmationContext value={requestConfirmation}>
       {children}
       {question && (
-        <Dialog title={question.title} message={question.message} onClose={() => answerQuestion(false)}>
+        <Dialog
+          title={question.title}
+          message={question.message}
+          listItems={question.listItems}
+          onClose={() => answerQuestion(false)}
+        >
           <Button
             label={question.confirmLabel}
             variant={question.isDestructive ? 'danger' : 'primary'}
@@ -38,6 +43,7 @@ export function ConfirmationProvider({ children }) {
           <Button
             label={question.cancelLabel ?? t('actions.cancel')}
             variant="neutral"
+            testID="cancel-button"
             onPress={() => answerQuestion(false)}
           />
         </Dialog>

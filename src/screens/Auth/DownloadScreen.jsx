@@ -28,7 +28,7 @@ export function DownloadScreen({ navigation }) {
       title={t('appName')}
       maxWidth={sizes.formWidth}
       footer={
-        <Row align="stretch">
+        <Row isWrapping align="stretch">
           {session.memberships?.length > 1 && (
             <Button
               label={t('more:links.CompanySwitch')}

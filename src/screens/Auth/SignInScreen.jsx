@@ -31,7 +31,13 @@ export function SignInScreen({ navigation }) {
   }
 
   return (
-    <FormScreen title={t('signIn.title')} form={form} submitLabel={t('signIn.title')} hasDiscardGuard={false}>
+    <FormScreen
+      title={t('signIn.title')}
+      form={form}
+      submitLabel={t('signIn.title')}
+      hasDiscardGuard={false}
+      secondaryContent={<NewUserSection onOpenRoute={openRouteWithEmail} />}
+    >
       <ConnectionNotice />
       {session.kind === 'expired' ? (
         <Notice tone="warning" message={t('errors:session_expired')} />
@@ -56,7 +62,6 @@ export function SignInScreen({ navigation }) {
         size="medium"
         onPress={() => openRouteWithEmail('ResetPassword')}
       />
-      <NewUserSection onOpenRoute={openRouteWithEmail} />
     </FormScreen>
   );
 }

@@ -66,7 +66,7 @@ export function CustomerDetailScreen({ route }) {
       <CustomerOrdersSection customer={customer} />
       <ContactSection customer={customer} />
       {isOwner && !(customer.archived && isInUse) && (
-        <Row>
+        <Row isWrapping>
           {!customer.archived && (
             <Button
               icon={faBoxArchive}

@@ -9,7 +9,7 @@ import { listTaskTemplateOptions } from '@domain/customerFilterOptions';
 import { FilterOptionChips } from './FilterOptionChips';
 import { LocationFilter } from './LocationFilter';
 
-/** Each change applies at once, so closing the sheet in any way keeps it. */
+/** Each change applies at once, so closing the sheet in any way keeps it. The unbounded activity list comes last. */
 export function CustomerFilterSheet({ filterState, onClose }) {
   const { t } = useTranslation('customers');
   const { records, filters, context, list, toggleTaskTemplate, clearFilters } = filterState;
@@ -22,6 +22,10 @@ export function CustomerFilterSheet({ filterState, onClose }) {
       onClose={onClose}
     >
       <Column>
+        <SectionHeader title={t('filters.location')} />
+        <LocationFilter filterState={filterState} />
+      </Column>
+      <Column>
         <SectionHeader title={t('filters.activity')} />
         <FilterOptionChips
           role="checkbox"
@@ -30,10 +34,6 @@ export function CustomerFilterSheet({ filterState, onClose }) {
           getIsSelected={({ id }) => filters.taskTemplateIds.includes(id)}
           onPress={({ id }) => toggleTaskTemplate(id)}
         />
-      </Column>
-      <Column>
-        <SectionHeader title={t('filters.location')} />
-        <LocationFilter filterState={filterState} />
       </Column>
     </Sheet>
   );

@@ -57,7 +57,7 @@ export function ColumnsSheet({ kind, sources, onChange, onClose }) {
               hasChevron
               title={t(`${kind}.roles.${role}`)}
               subtitle={columns.find(({ index }) => index === source.columns[role])?.example}
-              trailing={<Pill {...getPillProps(role)} />}
+              value={<Pill {...getPillProps(role)} />}
               onPress={() => setEditedRole(role)}
             />
           ))}

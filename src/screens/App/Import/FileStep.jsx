@@ -11,6 +11,7 @@ import { ListRow } from '@components/molecules/ListRow';
 import { Notice } from '@components/molecules/Notice';
 import { SegmentedControl } from '@components/molecules/SegmentedControl';
 import { Screen } from '@components/organisms/Screen';
+import { useTheme } from '@context/ThemeContext';
 import { useWorkspace } from '@context/WorkspaceContext';
 import { EXTENSIONS_BY_KIND } from '@domain/imports/importFiles';
 import { translateError } from '@i18n/errorMessages';
@@ -24,6 +25,7 @@ const HINT_ICONS = { preview: faListCheck, duplicates: faClone };
 /** Explains an import and asks for its file. `refusedFile` is the `{ fileName, error }` of the last attempt. */
 export function FileStep({ kind, refusedFile, onKindChange, onPickFile }) {
   const { t } = useTranslation('imports');
+  const { isWideLayout } = useTheme();
   const { isSampleMode } = useWorkspace();
   const kindOptions = Object.keys(EXTENSIONS_BY_KIND).map((value) => ({ value, label: t(`${value}.label`) }));
 
@@ -35,6 +37,7 @@ export function FileStep({ kind, refusedFile, onKindChange, onPickFile }) {
     <Screen
       title={t('title')}
       maxWidth={sizes.formWidth}
+      isFooterInline={isWideLayout}
       footer={<Button label={t('file.choose')} icon={faFolderOpen} isDisabled={isSampleMode} onPress={onPickFile} />}
     >
       <SegmentedControl label={t('file.kind')} options={kindOptions} value={kind} onChange={onKindChange} />

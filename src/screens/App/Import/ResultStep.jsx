@@ -5,13 +5,12 @@ import { Button } from '@components/atoms/Button';
 import { Card } from '@components/atoms/Card';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { FigureRow } from '@components/molecules/FigureRow';
-import { Screen } from '@components/organisms/Screen';
 import { useFormatters } from '@context/FormattersContext';
 import { useOpenScreen } from '@hooks/useOpenScreen';
 import { sizes } from '@themes/layout';
 
 import { useCountText } from './useCountText';
-import { SyncStatusPill } from '../shared/SyncStatusPill';
+import { TabScreen } from '../shared/TabScreen';
 
 export function ResultStep({ kind, fileName, save: { rowGroups, recordIds }, onRestart }) {
   const { t } = useTranslation('imports');
@@ -37,11 +36,10 @@ export function ResultStep({ kind, fileName, save: { rowGroups, recordIds }, onR
   }
 
   return (
-    <Screen
+    <TabScreen
       title={t('title')}
       subtitle={fileName}
       maxWidth={sizes.formWidth}
-      headerTrailing={<SyncStatusPill />}
       footer={<Button label={t(`${kind}.show`)} onPress={showRecords} />}
     >
       <EmptyState
@@ -54,6 +52,6 @@ export function ResultStep({ kind, fileName, save: { rowGroups, recordIds }, onR
         </Card>
         <Button label={t('result.restart')} variant="tonal" onPress={onRestart} />
       </EmptyState>
-    </Screen>
+    </TabScreen>
   );
 }

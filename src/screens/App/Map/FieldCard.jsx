@@ -11,6 +11,7 @@ import { IconButton } from '@components/atoms/IconButton';
 import { Pill } from '@components/atoms/Pill';
 import { Row } from '@components/atoms/Row';
 import { useFormatters } from '@context/FormattersContext';
+import { useTheme } from '@context/ThemeContext';
 import { calculateFieldDistance } from '@domain/distances';
 import { findUnfinishedOrders } from '@domain/fieldUsage';
 import { useIsOwner } from '@hooks/useMembership';
@@ -55,8 +56,10 @@ export function FieldCard({ field, position, isCurrent, dismissButton }) {
   const openScreen = useOpenScreen();
   const orders = findUnfinishedOrders(useTable('orders'), field);
   const orderSummary = useOrderSummary(orders);
+  const { isLargeText } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
+  const hasEditLabel = !isCompact || isLargeText;
   const currentLabel = t(isCompact ? 'nearby.here' : 'legend.current');
   const editProps = {
     icon: faPen,
@@ -94,8 +97,10 @@ export function FieldCard({ field, position, isCurrent, dismissButton }) {
       </Column>
       <Row isWrapping gap="none" justify="space-evenly">
         {dismissButton}
-        {isOwner && isCompact && <IconButton label={t('field.editTitle')} {...editProps} />}
-        {isOwner && !isCompact && <Button label={t('actions.edit')} aria-label={t('field.editTitle')} {...editProps} />}
+        {isOwner && !hasEditLabel && <IconButton label={t('field.editTitle')} {...editProps} />}
+        {isOwner && hasEditLabel && (
+          <Button label={t('actions.edit')} aria-label={t('field.editTitle')} {...editProps} />
+        )}
       </Row>
     </Column>
   );

@@ -7,7 +7,7 @@ import { Notice } from '@components/molecules/Notice';
 import { Section } from '@components/molecules/Section';
 import { SegmentedControl } from '@components/molecules/SegmentedControl';
 import { Sheet } from '@components/organisms/Sheet';
-import { useStyles } from '@context/ThemeContext';
+import { useStyles, useTheme } from '@context/ThemeContext';
 import { useWorkspace } from '@context/WorkspaceContext';
 import { useAction } from '@hooks/useAction';
 import { useSettings } from '@hooks/useSettings';
@@ -20,6 +20,7 @@ const MAP_TYPES = ['satellite', 'road', 'plan'];
 export function LayersSheet({ hasTiles, mapColors, onClose }) {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
+  const { isLargeText } = useTheme();
   const { isSampleMode } = useWorkspace();
   const { mapType, updateSettings } = useSettings();
   const runAction = useAction();
@@ -41,7 +42,7 @@ export function LayersSheet({ hasTiles, mapColors, onClose }) {
           {Object.entries(mapColors.fields)
             .reverse()
             .map(([appearance, { fill, stroke }]) => (
-              <Row key={appearance} style={styles.legendItem}>
+              <Row key={appearance} style={!isLargeText && styles.legendItem}>
                 <View style={[styles.swatch, { backgroundColor: fill, borderColor: stroke }]} />
                 <AppText variant="label">{t(`legend.${appearance}`)}</AppText>
               </Row>

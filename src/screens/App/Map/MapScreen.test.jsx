@@ -158,6 +158,22 @@ describe('location', () => {
     expect(screen.getByText('Finding your position…')).toBeOnTheScreen();
   });
 
+  test('is reported as unavailable while the location service is off', async () => {
+    await renderMapWorkspace({ phoneState: { locationPermission: 'granted', areLocationServicesEnabled: false } });
+
+    expect(await screen.findByText('No position')).toBeOnTheScreen();
+  });
+
+  test('is found on a retry once the location service is on', async () => {
+    await renderMapWorkspace({ phoneState: { locationPermission: 'granted', areLocationServicesEnabled: false } });
+    phone.areLocationServicesEnabled = true;
+
+    await pressText('Try again');
+    await setPosition(buildPosition(50, 50));
+
+    expect(await screen.findByText('You are here')).toBeOnTheScreen();
+  });
+
   test('is dropped when the permission is revoked in the settings', async () => {
     await renderMapWorkspace();
 

@@ -9,6 +9,7 @@ import { Pill } from '@components/atoms/Pill';
 import { Row } from '@components/atoms/Row';
 import { ListRow } from '@components/molecules/ListRow';
 import { useFormatters } from '@context/FormattersContext';
+import { useTheme } from '@context/ThemeContext';
 import { findUnfinishedOrders } from '@domain/fieldUsage';
 import { useRecord, useTable } from '@hooks/useRecords';
 import { joinDetails } from '@i18n/joinDetails';
@@ -24,14 +25,16 @@ export function NearbyFieldRow({ field, distanceMeters, ...rowProps }) {
   const customer = useRecord('customers', field.customerId);
   const [order] = findUnfinishedOrders(useTable('orders'), field);
   const taskTemplate = useRecord('taskTemplates', order?.taskTemplateId);
+  const { isLargeText } = useTheme();
+  const ValueLayout = isLargeText ? Row : Column;
 
   return (
     <ListRow
       title={field.name}
       subtitle={joinDetails([customer?.name, formatArea(field.areaHa)])}
       leading={<FieldThumbnail boundary={field.boundary} tone={STATUS_TONES[getFieldAppearance(field)]} />}
-      trailing={
-        <Column gap="xs" align="flex-end">
+      value={
+        <ValueLayout gap="xs" align={isLargeText ? 'center' : 'flex-end'}>
           {distanceMeters !== null && (
             <Row gap="xs">
               <Icon icon={faLocationArrow} size={12} />
@@ -44,10 +47,10 @@ export function NearbyFieldRow({ field, distanceMeters, ...rowProps }) {
             <Pill
               label={taskTemplate.name}
               tone={STATUS_TONES[order.status]}
-              style={{ alignSelf: 'flex-end', maxWidth: 96 }}
+              style={{ alignSelf: 'auto', maxWidth: 96 }}
             />
           )}
-        </Column>
+        </ValueLayout>
       }
       {...rowProps}
     />

@@ -12,6 +12,7 @@ import { findNearestFields } from '@domain/fieldIndex';
 import { useMapFields } from '@hooks/useMapFields';
 import { useIsOwner } from '@hooks/useMembership';
 import { useOpenScreen } from '@hooks/useOpenScreen';
+import { BAR_MAX_FONT_SCALE } from '@themes/typography';
 
 import { createStyles } from './MapScreen.styles';
 import { NearbyFieldRow } from './NearbyFieldRow';
@@ -52,7 +53,7 @@ export function NearbyFields({ List, mapState, positionState, headerButton }) {
   return (
     <>
       <Row gap="none" style={styles.listHeader}>
-        <AppText role="heading" variant="title" style={styles.listTitle}>
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} style={styles.listTitle}>
           {t(position ? 'nearby.title' : 'nearby.allTitle')}
         </AppText>
         {isOwner && (

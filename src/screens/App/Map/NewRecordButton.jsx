@@ -49,7 +49,7 @@ export function NewRecordButton({ field, orders }) {
                 title={taskTemplates.get(order.taskTemplateId)?.name}
                 subtitle={order.plannedDate && formatRelativeDate(order.plannedDate)}
                 leading={<IconTile icon={faPlay} />}
-                trailing={<OrderStatusPill status={order.status} />}
+                value={<OrderStatusPill status={order.status} />}
                 onPress={() => startRecord(order)}
               />
             ))}

@@ -8,23 +8,27 @@ import { Screen } from '@components/organisms/Screen';
 import { useConfirmation } from '@context/ConfirmationContext';
 import { DETAIL_LEVELS, listDroppedSections } from '@domain/detailLevels';
 import { useAction } from '@hooks/useAction';
+import { useIsOwner } from '@hooks/useMembership';
 import { useCompany } from '@hooks/useRecords';
 import { useRepository } from '@hooks/useRepository';
 import { createCompanyRepository } from '@repositories/companyRepository';
 import { sizes } from '@themes/layout';
 
+import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
+
 export function DetailLevelScreen() {
   const { t } = useTranslation('more');
+  const isOwner = useIsOwner();
   const company = useCompany();
   const { updateCompany } = useRepository(createCompanyRepository);
   const requestConfirmation = useConfirmation();
   const runAction = useAction();
 
   function confirmDroppedSections(sections) {
-    const sectionLines = sections.map((section) => `•  ${t(`detailLevel.dropped.${section}`)}`);
     return requestConfirmation({
       title: t('detailLevel.lowerTitle'),
-      message: [t('detailLevel.lowerMessage'), '', ...sectionLines].join('\n'),
+      message: t('detailLevel.lowerMessage'),
+      listItems: sections.map((section) => t(`detailLevel.dropped.${section}`)),
       confirmLabel: t('detailLevel.lowerConfirm'),
     });
   }
@@ -36,6 +40,9 @@ export function DetailLevelScreen() {
     }
   }
 
+  if (!isOwner) {
+    return <OwnerOnlyScreen title={t('links.DetailLevel')} />;
+  }
   return (
     <Screen title={t('links.DetailLevel')} maxWidth={sizes.formWidth}>
       <AppText color="onSurfaceVariant">{t('detailLevel.intro')}</AppText>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { LoadingState } from '@components/molecules/LoadingState';
+import { ListSkeleton } from '@components/molecules/ListSkeleton';
 import { Notice } from '@components/molecules/Notice';
 import { Screen } from '@components/organisms/Screen';
 import { useFormatters } from '@context/FormattersContext';
@@ -55,7 +55,7 @@ export function OrderDetailScreen({ route }) {
           {isOwner(membership) && <OrderOwnerActions order={order} />}
         </>
       ) : (
-        <LoadingState />
+        <ListSkeleton />
       )}
     </Screen>
   );

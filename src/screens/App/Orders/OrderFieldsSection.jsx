@@ -36,7 +36,7 @@ export function OrderFieldsSection({ order }) {
         <FieldRow
           key={field.id}
           field={field}
-          trailing={workedFieldIds.has(field.id) && <Pill label={t('detail.worked')} icon={faCheck} tone="primary" />}
+          value={workedFieldIds.has(field.id) && <Pill label={t('detail.worked')} icon={faCheck} tone="primary" />}
           onPress={() => openScreen('Map', { fieldId: field.id })}
         />
       ))}

@@ -23,7 +23,7 @@ export function OrderFilterBar({ orders, filter, onChange }) {
 
   return (
     <>
-      <ChipBar>
+      <ChipBar selectedKey={filter.orderStatus}>
         {filter.customerId === null ? (
           <Chip label={t('customer')} trailingIcon={faChevronDown} onPress={() => setIsPickerOpen(true)} />
         ) : (

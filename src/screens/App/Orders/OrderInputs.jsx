@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { Card } from '@components/atoms/Card';
 import { AppTextInput } from '@components/molecules/AppTextInput';
 import { DateInput } from '@components/molecules/DateInput';
 import { PickerInput } from '@components/organisms/PickerInput';
@@ -31,7 +32,7 @@ export function OrderInputs({ form, order }) {
   }
 
   return (
-    <>
+    <Card isPadded>
       <PickerInput
         {...form.getInputProps('customerId')}
         {...fixedProps}
@@ -65,6 +66,6 @@ export function OrderInputs({ form, order }) {
         placeholder={t('detail.noDate')}
       />
       <AppTextInput {...form.getInputProps('notes')} multiline label={t('notes')} placeholder={t('optional')} />
-    </>
+    </Card>
   );
 }

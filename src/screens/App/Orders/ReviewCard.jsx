@@ -27,7 +27,7 @@ export function ReviewCard() {
         }
       : {
           title: t(areWorkEntriesLoaded ? 'reviewCard.emptyTitle' : 'loading'),
-          subtitle: t('reviewCard.emptySubtitle'),
+          subtitle: areWorkEntriesLoaded && t('reviewCard.emptySubtitle'),
         };
 
   return (

@@ -6,6 +6,8 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { AppText } from '@components/atoms/AppText';
 import { Column } from '@components/atoms/Column';
 import { Icon } from '@components/atoms/Icon';
+import { EmptyState } from '@components/molecules/EmptyState';
+import { LoadingState } from '@components/molecules/LoadingState';
 import { useStyles, useTheme } from '@context/ThemeContext';
 import { usePhotoUri } from '@hooks/usePhotoUri';
 
@@ -18,14 +20,20 @@ export function Photo({ photoId, isFullSize = false }) {
   const styles = useStyles(createStyles);
   const uri = usePhotoUri(photoId);
 
+  if (isFullSize && uri === undefined) {
+    return <LoadingState />;
+  }
+  if (isFullSize && uri === null) {
+    return <EmptyState icon={faImage} title={t('unavailable')} message={t('unavailableMessage')} />;
+  }
   return (
     <Column gap="xs" align="center" justify="center" style={isFullSize ? styles.fullSize : styles.thumbnail}>
       {uri === undefined && <ActivityIndicator color={colors.primary} />}
       {uri === null && (
         <>
-          <Icon icon={faImage} size={isFullSize ? 48 : 22} />
-          <AppText variant="caption" align="center" allowFontScaling={isFullSize}>
-            {t(isFullSize ? 'unavailableMessage' : 'unavailable')}
+          <Icon icon={faImage} size={22} />
+          <AppText variant="caption" align="center" allowFontScaling={false}>
+            {t('unavailable')}
           </AppText>
         </>
       )}

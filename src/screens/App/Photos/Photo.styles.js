@@ -14,6 +14,6 @@ export const createStyles = (colors) =>
       backgroundColor: colors.surfaceVariant,
       borderRadius: radius.control,
     },
-    fullSize: { flex: 1, padding: spacing.xxxl },
+    fullSize: { flex: 1 },
     uploadMark: { position: 'absolute', left: spacing.xs, right: spacing.xs, bottom: spacing.xs },
   });

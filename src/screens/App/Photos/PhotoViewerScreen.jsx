@@ -62,7 +62,7 @@ export function PhotoViewerScreen({ route, navigation }) {
           <IconButton icon={faTrash} label={t('remove')} variant="header" onPress={handleRemove} />
         )
       }
-      footer={photoIds.length > 1 && <Row>{pagingButtons}</Row>}
+      footer={photoIds.length > 1 && <Row isWrapping>{pagingButtons}</Row>}
       isScrollable={false}
     >
       <ZoomableView key={photoId}>

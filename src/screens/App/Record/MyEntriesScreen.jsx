@@ -48,7 +48,7 @@ export function MyEntriesScreen() {
 
   return (
     <TabScreen title={t('myEntries.title')} maxWidth={sizes.formWidth} isScrollable={false}>
-      <ChipBar>
+      <ChipBar selectedKey={activeFilter}>
         {FILTERS.map((filter) => (
           <Chip
             key={filter}

@@ -2,7 +2,7 @@ import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/atoms/Button';
-import { LoadingState } from '@components/molecules/LoadingState';
+import { ListSkeleton } from '@components/molecules/ListSkeleton';
 import { useOpenScreen } from '@hooks/useOpenScreen';
 import { useAreWorkEntriesLoaded } from '@hooks/useRecords';
 import { sizes } from '@themes/layout';
@@ -21,7 +21,7 @@ export function RecordHomeScreen() {
       maxWidth={sizes.formWidth}
       footer={<Button label={t('home.newRecord')} icon={faPlus} onPress={() => openScreen('NewRecord')} />}
     >
-      {areWorkEntriesLoaded ? <HomeSections /> : <LoadingState />}
+      {areWorkEntriesLoaded ? <HomeSections /> : <ListSkeleton />}
     </TabScreen>
   );
 }

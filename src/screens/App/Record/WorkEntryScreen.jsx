@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { LoadingState } from '@components/molecules/LoadingState';
+import { ListSkeleton } from '@components/molecules/ListSkeleton';
 import { Screen } from '@components/organisms/Screen';
 import { useAreWorkEntriesLoaded, useRecord } from '@hooks/useRecords';
 
@@ -15,7 +15,7 @@ export function WorkEntryScreen({ route }) {
   if (!areWorkEntriesLoaded) {
     return (
       <Screen title={t('entry.title')}>
-        <LoadingState />
+        <ListSkeleton />
       </Screen>
     );
   }

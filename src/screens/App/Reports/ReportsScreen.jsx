@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@components/atoms/Chip';
 import { ChipBar } from '@components/molecules/ChipBar';
 import { EmptyState } from '@components/molecules/EmptyState';
-import { LoadingState } from '@components/molecules/LoadingState';
+import { ListSkeleton } from '@components/molecules/ListSkeleton';
 import { Screen } from '@components/organisms/Screen';
 import { useTheme } from '@context/ThemeContext';
 import { getPresetPeriod } from '@domain/reports/periods';
@@ -13,6 +13,7 @@ import { useIsOwner } from '@hooks/useMembership';
 import { useNow } from '@hooks/useNow';
 import { useCompany } from '@hooks/useRecords';
 import { useSyncNow } from '@hooks/useSyncStatus';
+import { spacing } from '@themes/layout';
 
 import { ExportButton } from './ExportButton';
 import { PeriodRow } from './PeriodRow';
@@ -50,7 +51,7 @@ export function ReportsScreen() {
       headerTrailing={isWideLayout ? exportButton : <SyncStatusPill />}
       footer={!isWideLayout && exportButton}
     >
-      <ChipBar>
+      <ChipBar selectedKey={reportKey}>
         {Object.keys(REPORT_TYPES).map((key) => (
           <Chip key={key} label={t(`${key}.title`)} isSelected={key === reportKey} onPress={() => setReportKey(key)} />
         ))}
@@ -69,7 +70,7 @@ export function ReportsScreen() {
           onRefresh={syncNow}
         />
       ) : (
-        <LoadingState />
+        <ListSkeleton style={{ paddingHorizontal: spacing.lg }} />
       )}
       {isPeriodSheetOpen && (
         <PeriodSheet

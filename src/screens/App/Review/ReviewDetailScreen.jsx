@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { LoadingState } from '@components/molecules/LoadingState';
+import { ListSkeleton } from '@components/molecules/ListSkeleton';
 import { Screen } from '@components/organisms/Screen';
 import { useFormatters } from '@context/FormattersContext';
 import { hasOrderParents } from '@domain/orderRules';
@@ -45,7 +45,7 @@ export function ReviewDetailScreen({ route }) {
   if (!areWorkEntriesLoaded) {
     return (
       <Screen title={t('list.title')}>
-        <LoadingState />
+        <ListSkeleton />
       </Screen>
     );
   }

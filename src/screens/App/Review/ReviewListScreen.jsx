@@ -4,7 +4,7 @@ import { use, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@components/molecules/EmptyState';
-import { LoadingState } from '@components/molecules/LoadingState';
+import { ListSkeleton } from '@components/molecules/ListSkeleton';
 import { SegmentedControl } from '@components/molecules/SegmentedControl';
 import { CardList } from '@components/organisms/CardList';
 import { ListPaneContext } from '@context/ListPaneContext';
@@ -82,7 +82,7 @@ export function ReviewListScreen() {
         header={
           <SegmentedControl label={t('list.title')} options={options} value={listedStatus} onChange={setListedStatus} />
         }
-        emptyState={areWorkEntriesLoaded ? emptyState : <LoadingState />}
+        emptyState={areWorkEntriesLoaded ? emptyState : <ListSkeleton />}
         renderItem={(workEntry) => (
           <ReviewRow
             records={records}

@@ -21,7 +21,7 @@ export function ChangeList({ title, table, differences, side }) {
         <ListRow
           key={difference.key}
           title={formatLabel(difference)}
-          trailing={
+          value={
             !side && (
               <Pill
                 label={t(`sides.${difference.changedBy}`)}

@@ -49,7 +49,7 @@ export function ConflictView({ conflict, records }) {
     <>
       {isSelectable && <Button label={t('conflict.saveSelection')} onPress={() => saveResolution(sidesByKey)} />}
       {type === 'lost_to_acceptance' && <Button label={t('share')} icon={faShareNodes} onPress={shareChanges} />}
-      <Row align="stretch">
+      <Row isWrapping align="stretch">
         {(canKeepMine ? ['mine', 'theirs'] : ['theirs']).map((side) => (
           <Button
             key={side}

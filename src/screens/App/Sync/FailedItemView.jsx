@@ -51,7 +51,7 @@ export function FailedItemView({ syncItem, records }) {
         icon={faArrowsRotate}
         onPress={() => runAction(() => retryItem(syncItem.id))}
       />
-      <Row align="stretch">
+      <Row isWrapping align="stretch">
         {editorRoute && (
           <Button
             label={t('actions.edit')}

@@ -23,7 +23,7 @@ export function OrderRow({ order, isCustomerHidden = false, ...rowProps }) {
   return (
     <ListRow
       title={isCustomerHidden ? taskName : records.customers.get(order.customerId)?.name}
-      trailing={<OrderAmounts order={order} />}
+      value={<OrderAmounts order={order} />}
       {...rowProps}
     >
       <Row isWrapping style={styles.details}>

@@ -45,7 +45,7 @@ export const PhotoSection = memo(function PhotoSection({ workEntry, isReadOnly =
         </Row>
       )}
       {isEditable && (
-        <Row align="stretch">
+        <Row isWrapping align="stretch">
           {sources.map(({ label, icon, getSourceUris }) => (
             <Button
               key={label}

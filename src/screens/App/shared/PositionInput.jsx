@@ -41,7 +41,7 @@ export function PositionInput({ label, hint, error, value, onChange }) {
         <InputFrame label={label} hint={hint} error={error}>
           <Column gap="sm">
             <StaticMap label={label} height={PREVIEW_HEIGHT} focusBounds={previewBounds} pinPosition={value} />
-            <Row>
+            <Row isWrapping>
               <Button label={t('pin.change')} variant="tonal" size="medium" flex={1} onPress={openPicker} />
               <Button
                 label={t('actions.remove')}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppTextInput } from '@components/molecules/AppTextInput';
 import { useStyles } from '@context/ThemeContext';
 import { CODE_LENGTH } from '@domain/schemas/accountSchemas';
+import { BAR_MAX_FONT_SCALE } from '@themes/typography';
 
 import { createStyles } from './CodeInput.styles';
 
@@ -17,6 +18,7 @@ export function CodeInput(inputProps) {
       autoCapitalize="characters"
       autoComplete="one-time-code"
       autoCorrect={false}
+      maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
       style={styles.code}
       {...inputProps}
     />

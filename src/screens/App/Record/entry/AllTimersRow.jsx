@@ -24,7 +24,7 @@ export function AllTimersRow({ workEntryId, resources, openLines }) {
   const isAnyRunning = openLines.some(isRunning);
 
   return (
-    <Row align="stretch" style={styles.row}>
+    <Row isWrapping align="stretch" style={styles.row}>
       {!isAnyOpen && (
         <Button
           {...BUTTON_PROPS}

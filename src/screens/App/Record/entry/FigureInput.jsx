@@ -9,6 +9,8 @@ import { createStyles } from './FigureInput.styles';
 
 const DIGIT_WIDTH = 12.5;
 const CARET_WIDTH = 3;
+// A larger text would hide digits of a long quantity between its two buttons.
+const MAX_FONT_SCALE = 1.5;
 
 /** A compact decimal input with its unit. Its whole box focuses it, and it grows with its text. */
 export function FigureInput({ label, text, unit, isInvalid, onChangeText, onBlur }) {
@@ -18,7 +20,7 @@ export function FigureInput({ label, text, unit, isInvalid, onChangeText, onBlur
   const frameStyles = useStyles(createFrameStyles);
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
-  const textWidth = Math.max(text.length, 1) * DIGIT_WIDTH * fontScale + CARET_WIDTH;
+  const textWidth = Math.max(text.length, 1) * DIGIT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) + CARET_WIDTH;
 
   function handleBlur() {
     setIsFocused(false);
@@ -39,6 +41,7 @@ export function FigureInput({ label, text, unit, isInvalid, onChangeText, onBlur
         inputMode="decimal"
         enterKeyHint="done"
         keyboardAppearance={isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholder="0"
         placeholderTextColor={colors.onSurfaceVariant}
         // Android selects all again at each layout while this is set, and the width follows the text.

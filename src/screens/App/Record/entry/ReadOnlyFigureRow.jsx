@@ -2,5 +2,5 @@ import { AppText } from '@components/atoms/AppText';
 import { ListRow } from '@components/molecules/ListRow';
 
 export function ReadOnlyFigureRow({ title, figure }) {
-  return <ListRow title={title} trailing={<AppText variant="figure">{figure}</AppText>} />;
+  return <ListRow title={title} value={<AppText variant="figure">{figure}</AppText>} />;
 }

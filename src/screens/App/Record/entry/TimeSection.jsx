@@ -81,7 +81,7 @@ export const TimeSection = memo(function TimeSection({ workEntry, isEditable }) 
       )}
       {isPickerOpen && (
         <ResourcePicker
-          title={addLabel}
+          title={t(hasMachines ? 'time.pickResource' : 'time.addStaff')}
           workEntry={workEntry}
           onAdd={(resource) => setAddedResources([...addedResources, resource])}
           onClose={() => setIsPickerOpen(false)}

@@ -28,7 +28,7 @@ export function DaySection({ day: { date, lines, overlapMinutes } }) {
           key={timeLine.id}
           title={getOrderDetails(records, workEntry.orderId).title}
           subtitle={joinDetails([formatSpan(timeLine, date), formatPause(timeLine)])}
-          trailing={<AppText variant="amount">{formatDuration(calculateMinutes(timeLine))}</AppText>}
+          value={<AppText variant="amount">{formatDuration(calculateMinutes(timeLine))}</AppText>}
           onPress={() => openScreen('WorkEntry', { workEntryId: workEntry.id })}
         />
       ))}

@@ -1,5 +1,5 @@
 import { minutesInHour } from 'date-fns/constants';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@components/atoms/AppText';
 import { Column } from '@components/atoms/Column';
@@ -12,10 +12,14 @@ import { createStyles } from './WeekChart.styles';
 /** A bar is full at this length, unless a day of the week is longer. */
 const FULL_DAY_MINUTES = 10 * minutesInHour;
 
+const WEEKDAY_WIDTH = 32;
+const DURATION_WIDTH = 84;
+
 /** The total of a week over one bar per day. */
 export function WeekChart({ days, totalMinutes, today }) {
   const { formatDuration, formatWeekday } = useFormatters();
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
   const maxMinutes = Math.max(FULL_DAY_MINUTES, ...days.map((day) => day.minutes));
 
   return (
@@ -23,7 +27,11 @@ export function WeekChart({ days, totalMinutes, today }) {
       <AppText variant="display">{formatDuration(totalMinutes)}</AppText>
       {days.map(({ date, minutes }) => (
         <Row key={date} accessible aria-label={`${formatWeekday(date, 'long')}: ${formatDuration(minutes)}`}>
-          <AppText variant="label" color={date === today ? 'onSurface' : 'onSurfaceVariant'} style={styles.weekday}>
+          <AppText
+            variant="label"
+            color={date === today ? 'onSurface' : 'onSurfaceVariant'}
+            style={{ minWidth: WEEKDAY_WIDTH * fontScale }}
+          >
             {formatWeekday(date)}
           </AppText>
           <View style={styles.track}>
@@ -35,7 +43,7 @@ export function WeekChart({ days, totalMinutes, today }) {
             variant="secondaryAmount"
             color={minutes > 0 ? 'onSurface' : 'onSurfaceVariant'}
             align="right"
-            style={styles.duration}
+            style={{ minWidth: DURATION_WIDTH * fontScale }}
           >
             {minutes > 0 ? formatDuration(minutes) : '–'}
           </AppText>

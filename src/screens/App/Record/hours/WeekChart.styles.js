@@ -5,8 +5,6 @@ import { radius, spacing } from '@themes/layout';
 export const createStyles = (colors) =>
   StyleSheet.create({
     chart: { padding: spacing.lg },
-    weekday: { minWidth: 36 },
-    duration: { minWidth: 84 },
     track: { flex: 1, borderRadius: radius.full, backgroundColor: colors.surfaceVariant, overflow: 'hidden' },
     bar: { height: spacing.md, borderRadius: radius.full, backgroundColor: colors.chart },
     todayBar: { backgroundColor: colors.accent },

@@ -31,7 +31,7 @@ export function NewRecordButtons({ isDisabled, onBegin }) {
   }
 
   return (
-    <Row align="stretch">
+    <Row isWrapping align="stretch">
       <Button
         {...buttonProps}
         label={t('newRecord.enterByHand')}
