@@ -145,6 +145,18 @@ test('members', async ({ openDevice, seedCompany, t }) => {
   await captureWithText(device, t('account:member.removeMessage'), 'Member', 'remove');
 });
 
+test('an owner who gives up the role', async ({ openDevice, seedCompany, t }) => {
+  const memberships = [buildMembership({ displayName: 'Anke Oberau' }), buildMembership({ displayName: 'Pia Rain' })];
+  const device = await openDevice({ session: (await seedCompany({ memberships })).owner });
+  await openTeam(device, t);
+  await pressButton(device, 'Anke Oberau');
+  await device.page.getByRole('radio', { name: new RegExp(`^${t('roles.worker')}`) }).click();
+  await captureWithText(device, t('account:member.selfDemotion'), 'Member', 'self-demotion');
+
+  await pressButton(device, t('actions.save'));
+  await captureWithText(device, t('ownerOnly'), 'Team', 'owner-only');
+});
+
 test('password change, and the team offline', async ({ openDevice, seedCompany, t }) => {
   const device = await openDevice({ session: (await seedCompany({})).owner });
   await device.openTab('more');

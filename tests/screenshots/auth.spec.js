@@ -3,12 +3,6 @@ import { expect, test } from '@tests/support/browser/fixtures';
 
 import { captureScreen } from './captureScreen';
 
-async function submitSignIn(device, t, { email, password }) {
-  await device.page.getByLabel(t('auth:signIn.email'), { exact: true }).fill(email);
-  await device.page.getByLabel(t('auth:signIn.password'), { exact: true }).fill(password);
-  await device.page.keyboard.press('Enter');
-}
-
 async function addSecondMembership(route) {
   const response = await route.fetch();
   const json = await response.json();
@@ -34,12 +28,12 @@ test('from sign-in to the first download', async ({ openDevice, seedCompany, t }
   const { page } = device;
   await pressButton(device, t('auth:signIn.title'));
 
-  await submitSignIn(device, t, { ...owner, password: 'wrong password' });
+  await device.submitSignIn({ ...owner, password: 'wrong password' });
   await expect(page.getByText(t('errors:invalid_credentials'))).toBeVisible();
   await captureScreen(device, 'SignIn', 'wrong-password');
 
   await page.route('**/auth/login', addSecondMembership);
-  await submitSignIn(device, t, owner);
+  await device.submitSignIn(owner);
   await expect(page.getByText(t('auth:companyChoice.message'))).toBeVisible();
   await captureScreen(device, 'CompanyChoice', 'default');
 

@@ -1,4 +1,4 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import memoize from 'memoize-one';
 import path from 'node:path';
 
@@ -6,22 +6,33 @@ import { REPOSITORY_ROOT } from '@tests/support/browser/sharedConfig';
 
 export const SCREENSHOT_DIRECTORY = path.join(REPOSITORY_ROOT, 'screenshots');
 
-const VIEWPORTS_BY_CLIENT = {
+const LARGE_PHONE = { width: 430, height: 932 };
+const MEDIUM_PHONE = { width: 390, height: 844 };
+const SMALL_PHONE = { width: 320, height: 640 };
+const DESKTOP = { width: 1440, height: 900 };
+
+const VARIANTS_BY_CLIENT = {
   phone: [
-    { width: 430, height: 932 },
-    { width: 320, height: 640 },
+    { name: 'light.430', viewport: LARGE_PHONE, colorScheme: 'light' },
+    { name: 'dark.430', viewport: LARGE_PHONE, colorScheme: 'dark' },
+    { name: 'light.320', viewport: SMALL_PHONE, colorScheme: 'light' },
+    { name: 'dark.320', viewport: SMALL_PHONE, colorScheme: 'dark' },
+    { name: 'large-text.390', viewport: MEDIUM_PHONE, colorScheme: 'light', fontScale: 2 },
   ],
-  office: [{ width: 1440, height: 900 }],
+  office: [
+    { name: 'light.1440', viewport: DESKTOP, colorScheme: 'light' },
+    { name: 'dark.1440', viewport: DESKTOP, colorScheme: 'dark' },
+  ],
 };
+
+const STATE_NAME_PATTERN = /^[a-z]+(-[a-z]+)*$/;
 
 const STABILITY_INTERVAL_MS = 150;
 // A spinner or a running timer never becomes stable.
 const MAX_STABILITY_ATTEMPTS = 4;
 
 function listVariants(client) {
-  const variants = VIEWPORTS_BY_CLIENT[client].flatMap((viewport) =>
-    ['light', 'dark'].map((colorScheme) => ({ viewport, colorScheme })),
-  );
+  const variants = VARIANTS_BY_CLIENT[client];
   return process.env.SCREENSHOT_FIRST_VARIANT_ONLY ? variants.slice(0, 1) : variants;
 }
 
@@ -50,23 +61,27 @@ async function saveOverview(browser, images, filePath) {
 }
 
 /**
- * Saves what device shows in each colour scheme and size, and one overview with all of them side by side.
+ * Saves what device shows in each colour scheme, size and text size, and one overview with all of them side by side.
  * `height` replaces the viewports' height, to show a long screen whole.
  */
-export async function captureScreen({ page, client }, routeName, stateName, { height } = {}) {
+export async function captureScreen(device, routeName, stateName, { height } = {}) {
+  expect(stateName, 'stateName must be kebab-case').toMatch(STATE_NAME_PATTERN);
+  const { page, client } = device;
   const pathPrefix = path.join(SCREENSHOT_DIRECTORY, routeName, `${stateName}.${test.info().project.name}`);
   const initialViewport = page.viewportSize();
   // A pointer left on a control would show its hover state.
   await page.mouse.move(0, 0);
 
   const images = [];
-  for (const { viewport, colorScheme } of listVariants(client)) {
+  for (const { name, viewport, colorScheme, fontScale = 1 } of listVariants(client)) {
     await page.setViewportSize({ width: viewport.width, height: height ?? viewport.height });
     await page.emulateMedia({ colorScheme });
-    images.push(await saveStableScreenshot(page, `${pathPrefix}.${colorScheme}.${viewport.width}.png`));
+    await device.setFontScale(fontScale);
+    images.push(await saveStableScreenshot(page, `${pathPrefix}.${name}.png`));
   }
   await saveOverview(page.context().browser(), images, `${pathPrefix}.png`);
 
   await page.setViewportSize(initialViewport);
   await page.emulateMedia({ colorScheme: 'light' });
+  await device.setFontScale(1);
 }

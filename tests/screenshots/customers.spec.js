@@ -1,4 +1,5 @@
 import { convertToCalendarDate } from '@domain/calendarDates';
+import { pressButton } from '@tests/support/browser/buttons';
 import { expect, test } from '@tests/support/browser/fixtures';
 import {
   buildCustomer,
@@ -13,10 +14,6 @@ import { captureScreen } from './captureScreen';
 
 const BALING_OPTION = /^(Baling|Pressen),/;
 const SHOW_CUSTOMERS_BUTTON = /^(Show \d+ customers|\d+ Kunden zeigen)$/;
-
-function pressButton({ page }, name) {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
 
 async function openCustomerList(openDevice, options) {
   const device = await openDevice({ session: 'sample', ...options });

@@ -57,6 +57,10 @@ test('walking a field', async ({ openDevice, t }) => {
   }
   await captureScreen(device, 'FieldEdit', 'walking');
 
+  await device.setPosition({ accuracyMeters: 60 });
+  await expect(device.page.getByText(t('map:editor.weakSignalHint'))).toBeVisible();
+  await captureScreen(device, 'FieldEdit', 'walking-weak-signal');
+
   await device.setLocationPermission('denied');
   await expect(device.page.getByText(t('map:location.walkPurpose'))).toBeVisible();
   await captureScreen(device, 'FieldEdit', 'walking-denied');

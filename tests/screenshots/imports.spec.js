@@ -4,6 +4,7 @@ import { indexById } from '@domain/collections';
 import { findNearestFields } from '@domain/fieldIndex';
 import { expect, test } from '@tests/support/browser/fixtures';
 import { chooseImportFile, openImport } from '@tests/support/browser/importActions';
+import { failNextWrite } from '@tests/support/browser/storageFaults';
 import { buildPolygon, buildRing } from '@tests/support/fieldGeometry';
 import { buildGeoJsonText, buildSquareBoundary } from '@tests/support/importFactories';
 
@@ -38,15 +39,6 @@ function buildFieldFile(getCustomerName) {
   return buildGeoJsonText(
     features.toSpliced(2, 0, { Schlag: 'Old Orchard', boundary: buildPolygon(buildRing(CROSSING_OFFSETS)) }),
   );
-}
-
-/** Runs in the page. */
-function failNextWrite() {
-  const { put } = IDBObjectStore.prototype;
-  IDBObjectStore.prototype.put = () => {
-    IDBObjectStore.prototype.put = put;
-    throw new Error('storage quota exceeded');
-  };
 }
 
 /** Runs in the page. A transaction without listeners never resolves. */
@@ -164,7 +156,7 @@ test('failed and stalled writes', async ({ openDevice, seedCompany, t }) => {
   const screen = await openImportScreen({ openDevice, seedCompany, t }, 'customers');
   const lines = Array.from({ length: 900 }, (_, index) => `Hof ${index + 1};Talstadt`);
   await screen.chooseFile('Kunden 2026.csv', ['Name;Ort', ...lines].join('\n'));
-  await screen.page.evaluate(failNextWrite);
+  await failNextWrite(screen);
   await screen.pressText('imports:customers.submit', 900);
   await screen.captureState('save-failed', 'errors:storage_write_failed');
   await screen.page.evaluate(stallWritesAfterProgress);

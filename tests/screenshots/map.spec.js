@@ -59,6 +59,17 @@ test('map without a field underfoot', async ({ openDevice, seedCompany, t }) => 
   await captureScreen(device, 'Map', 'worker-offline');
 });
 
+for (const [positionStatus, settings] of Object.entries({
+  searching: { hasGpsSignal: false },
+  unavailable: { isLocationServiceEnabled: false },
+})) {
+  test(`map without a position: ${positionStatus}`, async ({ openDevice, seedCompany, t }) => {
+    const device = await openDevice({ session: (await seedCompany()).worker, settings });
+    await expect(device.page.getByText(t(`map:location.${positionStatus}Title`), { exact: true })).toBeVisible();
+    await captureScreen(device, 'Map', `location-${positionStatus}`);
+  });
+}
+
 test('map in the office', async ({ openDevice, seedCompany, t }) => {
   const company = await seedCompany();
   const device = await openDevice({ session: company.owner, client: 'office' });

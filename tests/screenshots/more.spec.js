@@ -1,5 +1,6 @@
 import { pressButton } from '@tests/support/browser/buttons';
 import { expect, test } from '@tests/support/browser/fixtures';
+import { fillInputs } from '@tests/support/browser/inputs';
 
 import { captureScreen } from './captureScreen';
 
@@ -69,6 +70,23 @@ test('a new business', async ({ openDevice, seedCompany, t }) => {
 
   await pressButton(device, t('actions.save'));
   await captureScreen(device, 'ProductEdit', 'invalid');
+
+  await device.page.getByRole('radio', { name: t('masterData:kinds.production') }).click();
+  await fillInputs(device, { [t('masterData:inputs.name')]: 'Hay bales' });
+  await captureScreen(device, 'ProductEdit', 'production');
+});
+
+test("a worker's master data", async ({ openDevice, seedCompany, t }) => {
+  const device = await openDevice({ session: (await seedCompany()).worker });
+  await openMoreLink(device, t('more:links.MachineList'));
+  await captureScreen(device, 'MachineList', 'worker');
+
+  await openMoreLink(device, t('more:links.TaskTemplateList'));
+  await pressButton(device, /^(Baling|Pressen)/);
+  await captureScreen(device, 'TaskTemplateDetail', 'worker');
+
+  await pressButton(device, t('masterData:taskTemplates.extend'));
+  await captureScreen(device, 'TaskTemplateEdit', 'copy');
 });
 
 test('More on the office client', async ({ openDevice, seedCompany, t }) => {
@@ -77,4 +95,7 @@ test('More on the office client', async ({ openDevice, seedCompany, t }) => {
   await openMoreLink(office, t('more:links.MachineList'));
 
   await captureScreen(office, 'More', 'office');
+
+  await pressButton(office, t('masterData:machines.add'));
+  await captureScreen(office, 'MachineEdit', 'office');
 });

@@ -18,7 +18,7 @@ test('order list and detail', async ({ openDevice, t }) => {
   await captureScreen(device, 'OrderList', 'filtered');
 
   await pressButton(device, 'Milchhof Lindenau');
-  await captureScreen(device, 'OrderDetail', 'inProgress', { height: 1200 });
+  await captureScreen(device, 'OrderDetail', 'in-progress', { height: 1200 });
 });
 
 test('invoicing an order', async ({ openDevice, t }) => {
@@ -30,7 +30,7 @@ test('invoicing an order', async ({ openDevice, t }) => {
   await pressButton(device, t('orders:steps.back', { status: t('orders:status.done') }));
   await device.page.getByTestId('confirm-button').click();
   await pressButton(device, t('orders:steps.invoiced'));
-  await captureScreen(device, 'OrderDetail', 'invoiceQuestion');
+  await captureScreen(device, 'OrderDetail', 'invoice-question');
 });
 
 test('order form', async ({ openDevice, t }) => {
@@ -67,10 +67,10 @@ test('orders with extreme values', async ({ openDevice, seedCompany, t }) => {
   const { owner } = await seedCompany(buildExtremeOrderWorkspace());
   const device = await openOrders(openDevice, { session: owner });
   await device.setAirplaneMode(true);
-  await captureScreen(device, 'OrderList', 'extremeOffline');
+  await captureScreen(device, 'OrderList', 'extreme-offline');
 
   await pressButton(device, `${t('orders:status.open')}:`);
-  await captureScreen(device, 'OrderList', 'noMatches');
+  await captureScreen(device, 'OrderList', 'no-matches');
 
   await pressButton(device, t('orders:list.clearFilters'));
   await pressButton(device, UNPRICED_TASK_NAME);
@@ -81,7 +81,7 @@ test('orders with extreme values', async ({ openDevice, seedCompany, t }) => {
   await captureScreen(device, 'OrderDetail', 'extreme');
 
   await pressButton(device, t('orders:detail.editOrder'));
-  await captureScreen(device, 'OrderEdit', 'fixedAttributes');
+  await captureScreen(device, 'OrderEdit', 'fixed-attributes');
 });
 
 test("a worker's orders", async ({ openDevice, seedCompany, t }) => {

@@ -1,4 +1,5 @@
 import { pressButton } from '@tests/support/browser/buttons';
+import { expectText } from '@tests/support/browser/expectText';
 import { expect, test } from '@tests/support/browser/fixtures';
 import { buildRecordingWorkspace } from '@tests/support/recordingWorkspace';
 import { replaceIds } from '@tests/support/replaceIds';
@@ -8,6 +9,7 @@ import { LONG_TASK_NAME } from './extremeOrderWorkspace';
 import { buildExtremeRecordWorkspace, LONG_PRODUCT_NAME, WORKSPACE_NOW } from './extremeRecordWorkspace';
 
 const WORKED_MS = (2 * 3600 + 5 * 60 + 14) * 1000;
+const FORGOTTEN_TIMER_MS = 26 * 3600 * 1000;
 const PUSH_URL = '**/sync/push';
 const WHOLE_ENTRY = { height: 1950 };
 
@@ -43,11 +45,11 @@ test('a job with timers', async ({ openDevice, t }) => {
   await startPlannedOrder(device, t);
   await getInput(device, t('record:quantities.quantity', { name: '' })).fill('84');
   await getInput(device, t('record:quantities.quantity', { name: '' })).blur();
-  await captureScreen(device, 'WorkEntry', 'runningWhole', WHOLE_ENTRY);
+  await captureScreen(device, 'WorkEntry', 'running-whole', WHOLE_ENTRY);
   await captureScreen(device, 'WorkEntry', 'running');
 
   await pressButton(device, t('record:entry.submit'));
-  await captureScreen(device, 'WorkEntry', 'stopTimersQuestion');
+  await captureScreen(device, 'WorkEntry', 'stop-timers-question');
 
   await pressButton(device, t('actions.cancel'));
   await pressButton(device, t('record:time.pauseAll'));
@@ -59,10 +61,10 @@ test('a job with timers', async ({ openDevice, t }) => {
 
   await pressButton(device, t('record:home.newRecord'));
   await device.page.getByRole('radio', { name: 'Biohof Sonnenhang' }).first().click();
-  await captureScreen(device, 'NewRecord', 'withTimerBar');
+  await captureScreen(device, 'NewRecord', 'with-timer-bar');
 
   await pressButton(device, t('record:newRecord.start'));
-  await captureScreen(device, 'NewRecord', 'switchWorkQuestion');
+  await captureScreen(device, 'NewRecord', 'switch-work-question');
 });
 
 test('a job entered by hand', async ({ openDevice, t }) => {
@@ -70,10 +72,10 @@ test('a job entered by hand', async ({ openDevice, t }) => {
   const { page } = device;
   await pressButton(device, t('record:home.newRecord'));
   await getInput(device, t('actions.search')).fill('no such name');
-  await captureScreen(device, 'NewRecord', 'noMatches');
+  await captureScreen(device, 'NewRecord', 'no-matches');
 
   await pressButton(device, t('record:newRecord.makeOrder'));
-  await captureScreen(device, 'NewRecord', 'newOrder');
+  await captureScreen(device, 'NewRecord', 'new-order');
 
   await page.getByRole('radio', { name: t('record:newRecord.existingOrder') }).click();
   await page.getByRole('radio', { name: 'Hof Birkenweg' }).first().click();
@@ -81,7 +83,7 @@ test('a job entered by hand', async ({ openDevice, t }) => {
   await captureScreen(device, 'WorkEntry', 'prefilled');
 
   await pressButton(device, t('record:time.addResource'));
-  await captureScreen(device, 'WorkEntry', 'resourcePicker');
+  await captureScreen(device, 'WorkEntry', 'resource-picker');
 
   await pressButton(device, t('actions.cancel'));
   await page.getByText(t('record:time.enterTimes')).first().click();
@@ -89,7 +91,43 @@ test('a job entered by hand', async ({ openDevice, t }) => {
 
   await pressButton(device, `${t('record:timeLine.endAt')}:`);
   await device.confirmDateTimePicker('01:15');
-  await captureScreen(device, 'TimeLineEdit', 'endBeforeStart');
+  await captureScreen(device, 'TimeLineEdit', 'end-before-start');
+});
+
+test('a timer that ran for more than a day', async ({ openDevice, t }) => {
+  const device = await openRecordTab(openDevice, t, 'sample');
+  await startPlannedOrder(device, t);
+  await device.page.clock.setSystemTime(WORKSPACE_NOW.getTime() + FORGOTTEN_TIMER_MS);
+
+  await pressButton(device, t('record:time.stopAll'));
+
+  await expectText(device, t('record:longLine.title'));
+  await captureScreen(device, 'WorkEntry', 'long-line-question');
+});
+
+test('changing a draft with times', async ({ openDevice, t }) => {
+  const device = await openRecordTab(openDevice, t, 'sample');
+  await startPlannedOrder(device, t);
+  await pressButton(device, t('record:time.stopAll'));
+  await pressButton(device, `${t('record:entry.date')}:`);
+  await device.confirmDateTimePicker('2026-07-13');
+  await expectText(device, t('record:moveTimes.title'));
+  await captureScreen(device, 'WorkEntry', 'move-times-question');
+
+  await pressButton(device, t('actions.cancel'));
+  await pressButton(device, t('record:entry.delete'));
+  await expectText(device, t('record:entry.deleteTitle'));
+  await captureScreen(device, 'WorkEntry', 'delete-question');
+});
+
+test('starting work with nobody to start', async ({ openDevice, seedCompany, t }) => {
+  const { owner } = await seedCompany(replaceIds(buildExtremeRecordWorkspace('basic')));
+  const device = await openRecordTab(openDevice, t, owner);
+
+  await pressButton(device, new RegExp(t('record:time.start', { name: '.*Hof Birkenweg' })));
+
+  await expectText(device, t('record:time.pickToStart'));
+  await captureScreen(device, 'WorkEntry', 'whom-to-start');
 });
 
 test('my entries and my hours', async ({ openDevice, t }) => {
@@ -107,10 +145,10 @@ test('entries that the office has seen', async ({ openDevice, seedCompany, t }) 
   const device = await openRecordTab(openDevice, t, worker);
   await pressButton(device, LONG_TASK_NAME);
   await pressButton(device, t('record:price.showBreakdown'));
-  await captureScreen(device, 'WorkEntry', 'returnedExtreme', { height: 2650 });
+  await captureScreen(device, 'WorkEntry', 'returned-extreme', { height: 2650 });
 
   await pressButton(device, t('record:quantities.options', { name: LONG_PRODUCT_NAME }));
-  await captureScreen(device, 'WorkEntry', 'quantityOptions');
+  await captureScreen(device, 'WorkEntry', 'quantity-options');
 
   await pressButton(device, t('actions.done'));
   await pressButton(device, t('actions.back'));
@@ -129,15 +167,36 @@ test('offline, at level basic', async ({ openDevice, seedCompany, t }) => {
   await device.setAirplaneMode(true);
   await startPlannedOrder(device, t);
   await getInput(device, t('record:area.worked')).fill('1,2,5');
-  await captureScreen(device, 'WorkEntry', 'basicWithRefusedInput');
+  await captureScreen(device, 'WorkEntry', 'basic-with-refused-input');
 
   await pressButton(device, new RegExp(t('record:area.useRemaining', { area: '.*' })));
   await pressButton(device, t('record:entry.submit'));
   await pressButton(device, t('record:stopTimers.confirm'));
-  await captureScreen(device, 'RecordHome', 'offlineExtreme');
+  await captureScreen(device, 'RecordHome', 'offline-extreme');
 
   await device.page.getByText(t('record:states.pending'), { exact: true }).click();
   await captureScreen(device, 'WorkEntry', 'pending');
+});
+
+test('an entry with data that the level of detail hides', async ({ openDevice, seedCompany, t }) => {
+  const { worker } = await seedCompany(replaceIds(buildExtremeRecordWorkspace('basic')));
+  const device = await openRecordTab(openDevice, t, worker);
+
+  await pressButton(device, t('record:states.accepted'));
+
+  await expectText(device, t('record:entry.hiddenData'));
+  await captureScreen(device, 'WorkEntry', 'hidden-data', { height: 1200 });
+});
+
+test('a week without hours', async ({ openDevice, seedCompany, t }) => {
+  const { worker } = await seedCompany(replaceIds(buildExtremeRecordWorkspace()));
+  const device = await openRecordTab(openDevice, t, worker);
+  await pressButton(device, t('record:myHours.weekTotal', { duration: '' }));
+
+  await pressButton(device, t('record:myHours.previousWeek'));
+
+  await expectText(device, t('record:myHours.empty'));
+  await captureScreen(device, 'MyHours', 'empty');
 });
 
 test('an entry in conflict', async ({ openDevice, seedCompany, t }) => {
@@ -179,5 +238,5 @@ test('an owner without a staff record', async ({ openDevice, seedCompany, t }) =
 
   await pressButton(device, t('actions.back'));
   await pressButton(device, t('record:myHours.weekTotal', { duration: '' }));
-  await captureScreen(device, 'MyHours', 'noStaffRecord');
+  await captureScreen(device, 'MyHours', 'no-staff-record');
 });

@@ -21,7 +21,7 @@ test('billing report', async ({ openDevice, t }) => {
   await captureScreen(device, 'Reports', 'billing');
 
   await pressButton(device, t('orders:steps.invoiced'));
-  await captureScreen(device, 'Reports', 'markInvoiced');
+  await captureScreen(device, 'Reports', 'mark-invoiced');
 
   await pressButton(device, t('actions.cancel'));
   await pressButton(device, t('reports:period.allTime'));
@@ -32,36 +32,37 @@ test('hours and task reports', async ({ openDevice, t }) => {
   const device = await openReports(openDevice, t, 'sample');
   await pressButton(device, t('reports:staffHours.title'));
   await pressButton(device, /\d\smin/);
-  await captureScreen(device, 'Reports', 'staffHours');
+  await captureScreen(device, 'Reports', 'staff-hours');
 
-  for (const reportKey of ['machineHours', 'tasks']) {
-    await pressButton(device, t(`reports:${reportKey}.title`));
-    await captureScreen(device, 'Reports', reportKey);
-  }
+  await pressButton(device, t('reports:machineHours.title'));
+  await captureScreen(device, 'Reports', 'machine-hours');
+
+  await pressButton(device, t('reports:tasks.title'));
+  await captureScreen(device, 'Reports', 'tasks');
 });
 
 test('reports with extreme values', async ({ openDevice, seedCompany, t }) => {
   const { owner } = await seedCompany(buildExtremeOrderWorkspace());
   const device = await openReports(openDevice, t, owner);
   await pressButton(device, t('reports:tasks.title'));
-  await captureScreen(device, 'Reports', 'tasksExtreme');
+  await captureScreen(device, 'Reports', 'tasks-extreme');
 
   await pressButton(device, t('reports:billing.title'));
   await changePeriod(device, t, 'allTime', 'lastWeek');
-  await captureScreen(device, 'Reports', 'emptyPeriod');
+  await captureScreen(device, 'Reports', 'empty-period');
 
   await changePeriod(device, t, 'lastWeek', 'thisMonth');
-  await captureScreen(device, 'Reports', 'billingExtreme');
+  await captureScreen(device, 'Reports', 'billing-extreme');
 
   await pressButton(device, t('orders:steps.invoiced'));
-  await captureScreen(device, 'Reports', 'markInvoicedBlocked');
+  await captureScreen(device, 'Reports', 'mark-invoiced-blocked');
 });
 
 test('reports in the office', async ({ openDevice, t }) => {
   const device = await openDevice({ session: 'sample', client: 'office' });
   await device.openTab('reports');
-  await captureScreen(device, 'Reports', 'officeBilling');
+  await captureScreen(device, 'Reports', 'office-billing');
 
   await pressButton(device, t('reports:tasks.title'));
-  await captureScreen(device, 'Reports', 'officeTasks');
+  await captureScreen(device, 'Reports', 'office-tasks');
 });

@@ -16,7 +16,7 @@ test('review list', async ({ openDevice, t }) => {
   await captureScreen(device, 'ReviewList', 'default');
 
   await pressButton(device, new RegExp(t('review:acceptAll.label', { count: '\\d+' })));
-  await captureScreen(device, 'ReviewList', 'acceptAllQuestion');
+  await captureScreen(device, 'ReviewList', 'accept-all-question');
 
   await pressButton(device, t('actions.cancel'));
   await device.page.getByRole('radio', { name: t('review:list.accepted') }).click();
@@ -45,15 +45,27 @@ test('review with extreme values', async ({ openDevice, seedCompany, t }) => {
   await captureScreen(device, 'ReviewList', 'extreme');
 
   const rowNamesByState = {
-    manyWarnings: UNPRICED_TASK_NAME,
-    outdatedPrices: LONG_TASK_NAME,
-    invoicedOrder: t('review:warnings.invoicedOrder.label'),
+    'many-warnings': UNPRICED_TASK_NAME,
+    'outdated-prices': LONG_TASK_NAME,
+    'invoiced-order': t('review:warnings.invoicedOrder.label'),
   };
   for (const [stateName, rowName] of Object.entries(rowNamesByState)) {
     await pressButton(device, rowName);
     await captureScreen(device, 'ReviewDetail', stateName);
     await pressButton(device, t('actions.back'));
   }
+});
+
+test('an entry of an invoiced order', async ({ openDevice, t }) => {
+  const device = await openDevice({ session: 'sample' });
+  await device.openTab('orders');
+  await pressButton(device, `${t('orders:status.invoiced')}:`);
+  await pressButton(device, t('orders:status.invoiced'), '€');
+
+  await pressButton(device, t('record:states.accepted'));
+
+  await expect(device.page.getByText(t('review:notices.invoiced'))).toBeVisible();
+  await captureScreen(device, 'ReviewDetail', 'invoiced');
 });
 
 test('review in the office', async ({ openDevice }) => {

@@ -1,9 +1,14 @@
+import { randomUUID } from 'node:crypto';
+
 import { calculateBoundaryAttributes } from '@domain/geometry';
 import { pressButton } from '@tests/support/browser/buttons';
+import { expectText } from '@tests/support/browser/expectText';
 import { expect, test } from '@tests/support/browser/fixtures';
+import { fillInputs, pickOption } from '@tests/support/browser/inputs';
 import { attachPhoto, editCustomer, openSyncStatus } from '@tests/support/browser/syncActions';
 import { buildQuantityLine, SQUARE_CORNERS } from '@tests/support/factories';
 import {
+  baling,
   buildRecordingWorkspace,
   buildWorkerEntry,
   customer,
@@ -39,6 +44,8 @@ async function openBlockedItem(device, t, reason) {
   await device.setAirplaneMode(false);
   await openSyncStatus(device, t);
   await pressButton(device, reason);
+  // The toast of the offline change would cover the buttons.
+  await expect(device.page.getByRole('alert')).toBeHidden();
 }
 
 test('pending and delivered work with a photo', async ({ openDevice, seedCompany, t }) => {
@@ -48,6 +55,9 @@ test('pending and delivered work with a photo', async ({ openDevice, seedCompany
   await captureScreen(device, 'WorkEntry', 'photo');
   await pressButton(device, t('photos:position', { number: 1, total: 1 }));
   await captureScreen(device, 'PhotoViewer', 'default');
+  await pressButton(device, t('photos:remove'));
+  await captureScreen(device, 'PhotoViewer', 'remove-question');
+  await pressButton(device, t('actions.cancel'));
   await device.openTab('more');
   await captureScreen(device, 'More', 'worker-pending');
   await openSyncStatus(device, t);
@@ -111,4 +121,93 @@ test('an edit that lost to acceptance, until the entry is reopened', async ({ op
 
   await expect(device.page.getByText(t('sync:failed.title'))).toBeVisible();
   await captureScreen(device, 'BlockedItem', 'failed');
+
+  await pressButton(device, t('discard.confirm'));
+  await captureScreen(device, 'BlockedItem', 'discard-question');
+});
+
+test('an entry changed elsewhere before its acceptance arrived', async ({ openDevice, seedCompany, t }) => {
+  const company = await seedCompany(records);
+  const device = await openDevice({ session: company.owner });
+  await device.setAirplaneMode(true);
+  await device.openTab('orders');
+  await pressButton(device, t('orders:reviewCard.newest', { timeAgo: '' }));
+  await pressButton(device, customer.name);
+  await device.page.getByRole('button', { name: t('review:accept.label'), exact: true }).click();
+  await changeInOffice(company, (office) => office.upsert('workEntries', workEntry.id, { areaHa: '5.5' }));
+
+  await openBlockedItem(device, t, t('sync:conflict.acceptance_outdated.summary'));
+
+  await captureScreen(device, 'BlockedItem', 'acceptance-outdated');
+});
+
+test('a refused customer that an order depends on', async ({ openDevice, seedCompany, t }) => {
+  const device = await openDevice({ session: (await seedCompany(records)).owner });
+  await device.setAirplaneMode(true);
+  await device.openTab('customers');
+  await pressButton(device, t('customers:list.add'));
+  await fillInputs(device, { [t('customers:form.name')]: 'Neuer Hof', [t('customers:form.town')]: 'Talstadt' });
+  await pressButton(device, t('actions.save'));
+  await device.openTab('orders');
+  await pressButton(device, t('orders:newOrder'));
+  await pickOption(device, t('orders:customer'), 'Neuer Hof');
+  await pickOption(device, t('orders:task'), baling.name);
+  await pressButton(device, t('orders:form.create'));
+  await expectText(device, t('orders:detail.noEntries'));
+  const refusal = { status: 403, json: { code: 'forbidden', message: 'refused by the test' } };
+  await device.page.route('**/sync/push', (route) => route.fulfill(refusal));
+  await device.setAirplaneMode(false);
+  await openSyncStatus(device, t);
+  await expectText(device, t('errors:forbidden'));
+  await captureScreen(device, 'SyncStatus', 'failed');
+
+  await pressButton(device, 'Neuer Hof', t('errors:forbidden'));
+  await pressButton(device, t('discard.confirm'));
+  await captureScreen(device, 'BlockedItem', 'discard-children-question');
+
+  await pressButton(device, t('sync:discardItem.moveChildren'));
+  await captureScreen(device, 'BlockedItem', 'new-parent-picker');
+});
+
+test('a customer deleted here and changed elsewhere', async ({ openDevice, seedCompany, t }) => {
+  const company = await seedCompany({ customers: [customer] });
+  const device = await openDevice({ session: company.owner });
+  await device.setAirplaneMode(true);
+  await device.openTab('customers');
+  await pressButton(device, customer.name);
+  await pressButton(device, t('actions.delete'));
+  await device.page.getByTestId('confirm-button').click();
+  await changeInOffice(company, (office) => office.upsert('customers', customer.id, { phone: '0171 3920 042' }));
+
+  await openBlockedItem(device, t, t('sync:conflict.i_deleted.summary'));
+
+  await captureScreen(device, 'BlockedItem', 'changed-elsewhere');
+});
+
+test('a customer deleted elsewhere while it is open', async ({ openDevice, seedCompany, t }) => {
+  const company = await seedCompany({ customers: [customer] });
+  const device = await openDevice({ session: company.owner });
+  await device.openTab('customers');
+  await pressButton(device, customer.name);
+
+  await changeInOffice(company, (office) => office.remove('customers', customer.id));
+
+  await expect(device.page.getByText(t('missingRecord.title'))).toBeVisible();
+  await captureScreen(device, 'CustomerDetail', 'missing');
+});
+
+test('a photo that is slow to download, then fails', async ({ openDevice, seedCompany, t }) => {
+  const photoEntry = { ...workEntry, photoIds: [randomUUID()] };
+  const { worker } = await seedCompany(buildRecordingWorkspace({ workEntries: [photoEntry] }));
+  const device = await openDevice({ session: worker });
+  await device.page.route('**/media/*', () => {});
+  await device.openTab('record');
+  await pressButton(device, customer.name, t('record:states.received'));
+  await pressButton(device, t('photos:position', { number: 1, total: 1 }));
+  await captureScreen(device, 'PhotoViewer', 'loading');
+
+  await device.page.unrouteAll();
+
+  await expect(device.page.getByText(t('photos:unavailableMessage'))).toBeVisible();
+  await captureScreen(device, 'PhotoViewer', 'unavailable');
 });

@@ -10,7 +10,7 @@ const ROOT_ROUTE_NAMES_BY_TAB = {
   more: 'More',
 };
 
-/** Wraps a page that shows the app. Only the phone client has a simulated GPS. */
+/** Wraps a page that shows the app. Only the phone client has a simulated GPS and text size. */
 export function createDevice({ page, client, t }) {
   function updateDeviceSettings(changes) {
     return page.evaluate(
@@ -25,6 +25,12 @@ export function createDevice({ page, client, t }) {
 
   function getTab(tabName) {
     return page.getByRole('tab', { name: t(`tabs.${ROOT_ROUTE_NAMES_BY_TAB[tabName]}`), exact: true });
+  }
+
+  async function submitSignIn({ email, password }) {
+    await page.getByLabel(t('auth:signIn.email'), { exact: true }).fill(email);
+    await page.getByLabel(t('auth:signIn.password'), { exact: true }).fill(password);
+    await page.keyboard.press('Enter');
   }
 
   return {
@@ -44,12 +50,12 @@ export function createDevice({ page, client, t }) {
       await getTab('more').waitFor();
     },
 
+    submitSignIn,
+
     /** Starts on the Welcome screen, and resolves once the workspace is downloaded. */
-    async signIn({ email, password }) {
+    async signIn(account) {
       await page.getByRole('button', { name: t('auth:signIn.title'), exact: true }).click();
-      await page.getByLabel(t('auth:signIn.email'), { exact: true }).fill(email);
-      await page.getByLabel(t('auth:signIn.password'), { exact: true }).fill(password);
-      await page.keyboard.press('Enter');
+      await submitSignIn(account);
       await getTab('more').waitFor();
     },
 
@@ -57,6 +63,7 @@ export function createDevice({ page, client, t }) {
       client === 'phone' ? updateDeviceSettings({ isAirplaneMode }) : page.context().setOffline(isAirplaneMode),
     setPosition: (position) => updateDeviceSettings(position),
     setLocationPermission: (locationPermission) => updateDeviceSettings({ locationPermission }),
+    setFontScale: (fontScale) => updateDeviceSettings({ fontScale }),
 
     /** @param {string} text HH:MM or YYYY-MM-DD */
     async confirmDateTimePicker(text) {

@@ -69,27 +69,33 @@ export const test = baseTest.extend({
 
   /**
    * Opens the app in a browser context of its own. `session` is "sample", "signedOut" or an account of seedCompany.
-   * An uncaught or logged error in one of its pages fails the test.
+   * An uncaught or logged error in one of its pages fails the test, unless it matches `expectedErrorPattern`.
    */
   openDevice: async ({ browser, t }, provide) => {
     const contexts = [];
     const pageErrors = [];
 
-    await provide(async ({ session, client = 'phone', apiUrl = session.apiUrl, pageUrl, settings = {} }) => {
-      const context = await createDeviceContext(browser, { client, settings });
-      contexts.push(context);
-      watchPageErrors(context, (errorText) => pageErrors.push(errorText));
+    await provide(
+      async ({ session, client = 'phone', apiUrl = session.apiUrl, pageUrl, settings = {}, expectedErrorPattern }) => {
+        const context = await createDeviceContext(browser, { client, settings });
+        contexts.push(context);
+        watchPageErrors(context, (errorText) => {
+          if (!expectedErrorPattern?.test(errorText)) {
+            pageErrors.push(errorText);
+          }
+        });
 
-      const device = createDevice({ page: await context.newPage(), client, t });
-      const query = new URLSearchParams(apiUrl && { apiUrl });
-      await device.page.goto(pageUrl ?? `${CLIENTS[client].pagePath}?${query}`);
-      if (session === 'sample') {
-        await device.enterSample();
-      } else if (session !== 'signedOut') {
-        await device.signIn(session);
-      }
-      return device;
-    });
+        const device = createDevice({ page: await context.newPage(), client, t });
+        const query = new URLSearchParams(apiUrl && { apiUrl });
+        await device.page.goto(pageUrl ?? `${CLIENTS[client].pagePath}?${query}`);
+        if (session === 'sample') {
+          await device.enterSample();
+        } else if (session !== 'signedOut') {
+          await device.signIn(session);
+        }
+        return device;
+      },
+    );
 
     await Promise.all(contexts.map((context) => context.close()));
     expect(pageErrors, 'page errors').toEqual([]);
