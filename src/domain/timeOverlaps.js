@@ -70,13 +70,15 @@ export function findOverlaps(checkedWorkEntries, allWorkEntries) {
   if (lineIndex.size === 0) {
     return [];
   }
-  const firstStartAt = getFirstStartAt(checkedWorkEntries.flatMap((workEntry) => workEntry.timeLines));
+  const checkedLines = checkedWorkEntries.flatMap((workEntry) => workEntry.timeLines);
+  const firstStartAt = getFirstStartAt(checkedLines);
+  const lastEndAt = checkedLines.reduce((instant, { endAt }) => (endAt > instant ? endAt : instant), firstStartAt);
   const overlaps = [];
   for (const otherWorkEntry of allWorkEntries) {
     for (const otherTimeLine of otherWorkEntry.timeLines) {
-      const linesByDate = lineIndex.get(otherTimeLine.resourceId);
-      if (linesByDate && !isOpen(otherTimeLine) && otherTimeLine.endAt > firstStartAt) {
-        overlaps.push(...findLineOverlaps(otherWorkEntry, otherTimeLine, linesByDate));
+      const isInRange = otherTimeLine.endAt > firstStartAt && otherTimeLine.startAt < lastEndAt;
+      if (isInRange && !isOpen(otherTimeLine) && lineIndex.has(otherTimeLine.resourceId)) {
+        overlaps.push(...findLineOverlaps(otherWorkEntry, otherTimeLine, lineIndex.get(otherTimeLine.resourceId)));
       }
     }
   }
