@@ -5,10 +5,14 @@ import { getDeviceSettings, subscribeToDeviceSettings } from './deviceSettings';
 // react-native-web gives `dir` to each outermost Text. Nested text and inputs are found through their tag.
 const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span, input, textarea';
 
+function isContainerFiber({ stateNode }) {
+  return stateNode instanceof Element && !stateNode.matches(TEXT_SELECTOR);
+}
+
 /** react-native-web drops the two font scaling props, so they are read from the components that render element. */
 function getMaxFontScale(element) {
   const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
-  for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+  for (let fiber = element[fiberKey]; fiber && !isContainerFiber(fiber); fiber = fiber.return) {
     const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
     if (allowFontScaling === false) {
       return 1;

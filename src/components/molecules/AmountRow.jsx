@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useStyles } from '@context/ThemeContext';
+import { useStyles, useTheme } from '@context/ThemeContext';
 
 import { createStyles } from './AmountRow.styles';
 import { AppText } from '../atoms/AppText';
@@ -22,6 +22,7 @@ export function AmountRow({
   ...containerProps
 }) {
   const styles = useStyles(createStyles);
+  const { isLargeText } = useTheme();
   const Container = onPress ? Touchable : View;
   return (
     <Row style={isSelected && styles.selected}>
@@ -29,7 +30,11 @@ export function AmountRow({
         {leading}
         <View style={styles.texts}>
           <Row isWrapping align="flex-start" style={styles.titleLine}>
-            <AppText variant={isSubordinate ? 'body' : 'rowTitle'} numberOfLines={2} style={styles.title}>
+            <AppText
+              variant={isSubordinate ? 'body' : 'rowTitle'}
+              numberOfLines={isLargeText ? 4 : 2}
+              style={isLargeText ? styles.fullWidthTitle : styles.title}
+            >
               {title}
             </AppText>
             <AppText variant={isSubordinate ? 'secondaryAmount' : 'amount'} color="onSurface">

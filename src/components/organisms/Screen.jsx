@@ -48,18 +48,19 @@ export function Screen({
         {headerExtension}
       </ScreenHeader>
       {isScrollable ? (
-        <KeyboardAwareScrollView
-          bottomOffset={footerHeight + spacing.xxxl}
-          keyboardShouldPersistTaps="handled"
-          style={isFooterInline && styles.contentSized}
-          contentContainerStyle={[
-            styles.scrollContent,
-            { maxWidth, paddingBottom: isFooterInline ? spacing.sm : spacing.xxl + (footer ? 0 : insets.bottom) },
-          ]}
-          refreshControl={onRefresh && <AppRefreshControl onRefresh={onRefresh} />}
-        >
-          {children}
-        </KeyboardAwareScrollView>
+        <View style={isFooterInline ? styles.contentSizedBody : styles.fullHeightBody}>
+          <KeyboardAwareScrollView
+            bottomOffset={footerHeight + spacing.xxxl}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.scrollContent,
+              { maxWidth, paddingBottom: isFooterInline ? spacing.sm : spacing.xxl + (footer ? 0 : insets.bottom) },
+            ]}
+            refreshControl={onRefresh && <AppRefreshControl onRefresh={onRefresh} />}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        </View>
       ) : (
         <View style={[styles.fixedContent, { maxWidth }]}>{children}</View>
       )}

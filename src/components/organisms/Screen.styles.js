@@ -14,6 +14,7 @@ export const createStyles = (colors) =>
       paddingHorizontal: spacing.lg,
       paddingTop: spacing.md,
     },
-    contentSized: { flexGrow: 0 },
+    fullHeightBody: { flex: 1 },
+    contentSizedBody: { flexShrink: 1 },
     fixedContent: { flex: 1, alignSelf: 'center', width: '100%' },
   });

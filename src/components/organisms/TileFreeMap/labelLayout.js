@@ -80,5 +80,8 @@ export function layOutLabels(shapes, { camera, size }, symbolPositions) {
     .flatMap((shape) => fitLabel(shape, 1, camera, symbolPoints) ?? fitLabel(shape, 2, camera, symbolPoints) ?? [])
     .filter((label) => isOnCanvas(label, size))
     .slice(0, MAX_LABEL_COUNT)
-    .filter((label, index, labels) => !labels.slice(0, index).some((otherLabel) => areOverlapping(label, otherLabel)));
+    .filter(
+      (label, index, labels) =>
+        !labels.some((otherLabel, otherIndex) => otherIndex !== index && areOverlapping(label, otherLabel)),
+    );
 }

@@ -39,10 +39,10 @@ test('a label stays out of a hole', () => {
   expect(layOutLabel({ side: 400, holes }).left).toBeGreaterThan(projectPosition(camera, buildPosition(250, 0)).x);
 });
 
-test('a label that would cover an earlier label is left out', () => {
+test('labels that would cover each other are left out', () => {
   const shapes = ['Long Meadow', 'Mill Field'].map((name) =>
     projectField(camera, buildSquareField({ side: 200, name })),
   );
 
-  expect(layOutLabels(shapes, { camera, size }, []).map(({ field }) => field.name)).toEqual(['Long Meadow']);
+  expect(layOutLabels(shapes, { camera, size }, [])).toEqual([]);
 });

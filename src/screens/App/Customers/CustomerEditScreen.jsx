@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Card } from '@components/atoms/Card';
+import { Column } from '@components/atoms/Column';
 import { Row } from '@components/atoms/Row';
 import { AppTextInput } from '@components/molecules/AppTextInput';
 import { EmailInput } from '@components/molecules/EmailInput';
 import { Section } from '@components/molecules/Section';
+import { useTheme } from '@context/ThemeContext';
 import { getYardPosition } from '@domain/customerDistances';
 import { customerSchema } from '@domain/schemas/customerSchema';
 import { showToast } from '@hooks/useAction';
@@ -33,6 +35,7 @@ const PROPER_NOUN_PROPS = { autoCapitalize: 'words', autoCorrect: false, ...NEXT
 
 export function CustomerEditScreen({ route }) {
   const { t } = useTranslation('customers');
+  const { isLargeText } = useTheme();
   const navigation = useNavigation();
   const openScreen = useOpenScreen();
   const { createCustomer, updateCustomer } = useRepository(createCustomerRepository);
@@ -55,6 +58,7 @@ export function CustomerEditScreen({ route }) {
   });
 
   const getInputProps = (attribute) => ({ label: t(`form.${attribute}`), ...form.getInputProps(attribute) });
+  const AddressLayout = isLargeText ? Column : Row;
 
   if (customerId && !baseCustomer) {
     return <MissingRecordScreen title={t('detail.edit')} />;
@@ -81,10 +85,15 @@ export function CustomerEditScreen({ route }) {
         <EmailInput {...NEXT_KEY_PROPS} {...getInputProps('email')} />
       </Section>
       <Section isPadded title={t('form.yardSection')}>
-        <Row gap="md" align="flex-start">
-          <AppTextInput flex={5} {...PROPER_NOUN_PROPS} {...getInputProps('street')} />
-          <AppTextInput flex={3} autoCapitalize="characters" autoCorrect={false} {...getInputProps('postcode')} />
-        </Row>
+        <AddressLayout gap="md" align="stretch">
+          <AppTextInput flex={isLargeText ? undefined : 5} {...PROPER_NOUN_PROPS} {...getInputProps('street')} />
+          <AppTextInput
+            flex={isLargeText ? undefined : 3}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            {...getInputProps('postcode')}
+          />
+        </AddressLayout>
         <PositionInput
           label={t('form.yard')}
           hint={t('form.yardHint')}

@@ -19,6 +19,7 @@ import { useToday } from '@hooks/useNow';
 import { useOpenScreen } from '@hooks/useOpenScreen';
 import { useTable } from '@hooks/useRecords';
 import { joinDetails } from '@i18n/joinDetails';
+import { BAR_MAX_FONT_SCALE } from '@themes/typography';
 
 import { FieldCustomerCard } from './FieldCustomerCard';
 import { NewRecordButton } from './NewRecordButton';
@@ -75,7 +76,7 @@ export function FieldCard({ field, position, isCurrent, dismissButton }) {
           <FieldThumbnail boundary={field.boundary} />
           <Column flex={1}>
             <Row justify="space-between">
-              <AppText role="heading" variant="title" numberOfLines={2}>
+              <AppText role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
                 {field.name}
               </AppText>
               {position && (

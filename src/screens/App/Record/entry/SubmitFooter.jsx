@@ -10,6 +10,7 @@ import { AppText } from '@components/atoms/AppText';
 import { Button } from '@components/atoms/Button';
 import { Icon } from '@components/atoms/Icon';
 import { Row } from '@components/atoms/Row';
+import { useTheme } from '@context/ThemeContext';
 import { BAR_MAX_FONT_SCALE } from '@themes/typography';
 
 import { useSubmitWorkEntry } from './useSubmitWorkEntry';
@@ -24,6 +25,7 @@ const SAVE_STATE_ICONS = {
 /** Says whether the entry is saved, beside Submit for a draft or Done for a submitted entry. */
 export function SubmitFooter({ workEntry, form }) {
   const { t } = useTranslation('record');
+  const { isLargeText } = useTheme();
   const navigation = useNavigation();
   const submitWorkEntry = useSubmitWorkEntry(workEntry);
   const [isFinishing, setIsFinishing] = useState(false);
@@ -47,7 +49,7 @@ export function SubmitFooter({ workEntry, form }) {
         </AppText>
       </Row>
       <Button
-        flex={1}
+        flex={isLargeText ? undefined : 1}
         label={t(isDraft ? 'entry.submit' : 'actions.done')}
         icon={isDraft ? faPaperPlane : undefined}
         isDisabled={isFinishing}
