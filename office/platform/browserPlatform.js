@@ -3,6 +3,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserConnectivity, subscribeToForeground } from './browserEvents';
+import { browserKeyboard } from './browserKeyboard';
 import { browserLocation } from './browserLocation';
 import { createBrowserPhotoStorage } from './browserPhotoStorage';
 import { browserPhotoPicker, pickBrowserDocument } from './browserPickers';
@@ -43,5 +44,6 @@ export function createBrowserPlatform(apiUrl) {
     openUrl,
     haptics: { playImpact() {}, playSuccess() {} },
     keepScreenAwake,
+    hardwareKeyboard: browserKeyboard,
   };
 }

@@ -66,6 +66,8 @@ import { createContext, use } from 'react';
  * @property {{ playImpact: () => void, playSuccess: () => void }} haptics
  * @property {() => Unsubscribe} keepScreenAwake
  * @property {{ register: () => Promise<void>, unregister: () => Promise<void> }} [backgroundTask]
+ * @property {{ subscribeToEscape: (listener: () => void) => Unsubscribe }} [hardwareKeyboard] Escape calls only the
+ *   latest listener.
  * @property {() => void} [hideSplashScreen]
  */
 

@@ -15,7 +15,7 @@ const VARIANT_COLORS = {
   header: { background: 'headerControl', text: 'onHeader', hint: 'onHeaderVariant' },
 };
 
-export function SearchInput({ placeholder, value, variant = 'plain', onChange }) {
+export function SearchInput({ placeholder, value, variant = 'plain', onChange, ...inputProps }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { background, text, hint } = VARIANT_COLORS[variant];
@@ -34,6 +34,7 @@ export function SearchInput({ placeholder, value, variant = 'plain', onChange })
         style={[styles.text, { color: colors[text] }]}
         value={value}
         onChangeText={onChange}
+        {...inputProps}
       />
       {value !== '' && (
         <IconButton icon={faXmark} label={t('actions.clearSearch')} variant={variant} onPress={() => onChange('')} />

@@ -7,6 +7,7 @@ import { useStyles } from '@context/ThemeContext';
 import { spacing } from '@themes/layout';
 
 import { createStyles } from './ModalCard.styles';
+import { useEscapeKey } from './useEscapeKey';
 
 const MAX_WIDTH = 460;
 const MAX_HEIGHT_RATIO = 0.8;
@@ -20,6 +21,7 @@ export function ModalCard({ label, isFullHeight = false, onClose, children }) {
   // On iOS, Paper applies maxWidth to the content but not to the card's background.
   const width = Math.min(windowSize.width - 2 * spacing.lg, MAX_WIDTH);
   const maxHeight = (windowSize.height - keyboardHeight) * MAX_HEIGHT_RATIO;
+  useEscapeKey(onClose);
 
   return (
     <Portal>

@@ -6,6 +6,7 @@ import { FlatList, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePlatform } from '@context/PlatformContext';
 import { useStyles, useTheme } from '@context/ThemeContext';
 import { toggleItem } from '@domain/collections';
 import { buildSearchText, createSearchMatcher } from '@domain/textSearch';
@@ -32,6 +33,7 @@ function useMatchingOptions(options, query) {
 export function PickerList({ title, options, value, isMultiple = false, emptyState, footer, onChange, onClose }) {
   const { t } = useTranslation();
   const { isWideLayout } = useTheme();
+  const { hardwareKeyboard } = usePlatform();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
@@ -52,6 +54,12 @@ export function PickerList({ title, options, value, isMultiple = false, emptySta
     }
   }
 
+  function selectOnlyMatch() {
+    if (matchingOptions.length === 1) {
+      selectOption(matchingOptions[0].id);
+    }
+  }
+
   function renderOption({ item: { id, ...rowProps } }) {
     const isChecked = isMultiple ? value.includes(id) : value === id;
     return <ChoiceRow isChecked={isChecked} isMultiple={isMultiple} onPress={() => selectOption(id)} {...rowProps} />;
@@ -61,7 +69,14 @@ export function PickerList({ title, options, value, isMultiple = false, emptySta
     <>
       <View style={[styles.content, isWideLayout && styles.wideContent]}>
         <SheetHeader title={title} action={{ ...closeAction, onPress: onClose }} />
-        {options.length > 0 && <SearchInput value={query} onChange={setQuery} />}
+        {options.length > 0 && (
+          <SearchInput
+            autoFocus={isWideLayout && Boolean(hardwareKeyboard)}
+            value={query}
+            onChange={setQuery}
+            onSubmitEditing={selectOnlyMatch}
+          />
+        )}
       </View>
       <OptionList
         data={matchingOptions}

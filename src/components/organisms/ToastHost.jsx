@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { useTheme } from '@context/ThemeContext';
+import { spacing } from '@themes/layout';
 import { BAR_MAX_FONT_SCALE } from '@themes/typography';
 
 import { styles } from './ToastHost.styles';
@@ -58,13 +59,15 @@ function renderToast({ type, text1, props, isVisible, hide }) {
 }
 
 export function ToastHost() {
+  const { isWideLayout } = useTheme();
   const insets = useSafeAreaInsets();
   // The library's own avoidKeyboard works on iOS only.
   const keyboardHeight = useKeyboardState((state) => state.height);
 
   return (
     <Toast
-      position="bottom"
+      position={isWideLayout ? 'top' : 'bottom'}
+      topOffset={insets.top + spacing.lg}
       avoidKeyboard={false}
       bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET}
       config={{ success: renderToast, error: renderToast }}
