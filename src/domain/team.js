@@ -1,4 +1,5 @@
 import { isOwner } from './permissions';
+import { normalizeText } from './textSearch';
 
 /** The staffId of a form that asks the server to create a staff record from the member's name. */
 export const NEW_STAFF_ID = 'new';
@@ -12,6 +13,10 @@ export function listLinkableStaff(staffById, membershipsById, membershipId) {
   const otherMemberships = [...membershipsById.values()].filter(({ id }) => id !== membershipId);
   const linkedStaffIds = new Set(otherMemberships.map(({ staffId }) => staffId));
   return [...staffById.values()].filter(({ id, active }) => active && !linkedStaffIds.has(id));
+}
+
+export function findStaffByName(staffRecords, name) {
+  return staffRecords.find((staff) => normalizeText(staff.name) === normalizeText(name));
 }
 
 /** Returns only what differs from baseAttributes, so that another owner's change in the meantime survives. */

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@components/atoms/Card';
@@ -7,7 +8,7 @@ import { Section } from '@components/molecules/Section';
 import { SegmentedControl } from '@components/molecules/SegmentedControl';
 import { invitationSchema } from '@domain/schemas/accountSchemas';
 import { parseAttributes } from '@domain/schemas/attributeSchemas';
-import { NEW_STAFF_ID } from '@domain/team';
+import { findStaffByName, listLinkableStaff, NEW_STAFF_ID } from '@domain/team';
 import { useAccountApi } from '@hooks/useAccountApi';
 import { showToast } from '@hooks/useAction';
 import { useForm } from '@hooks/useForm';
@@ -26,7 +27,9 @@ export function InviteScreen() {
   const { t, i18n } = useTranslation('account');
   const { createInvitation } = useAccountApi();
   const staffById = useTable('staff');
+  const membershipsById = useTable('memberships');
   const closeScreen = useCloseScreen();
+  const [isStaffChosen, setIsStaffChosen] = useState(false);
   const form = useForm({
     initialValues: { email: '', displayName: '', role: 'worker', staffId: null, language: i18n.language },
     schema: invitationSchema,
@@ -44,7 +47,15 @@ export function InviteScreen() {
     const staff = staffById.get(staffId);
     const isNameTyped = values.displayName !== '' && values.displayName !== staffById.get(values.staffId)?.name;
     const displayName = isNameTyped ? values.displayName : (staff?.name ?? '');
+    setIsStaffChosen(true);
     form.setValues({ ...values, staffId: staff?.id ?? null, displayName });
+  }
+
+  /** Typing an employee's name links their staff record, because a second one would have no rates. */
+  function changeName(displayName) {
+    const { values } = form;
+    const namedStaff = findStaffByName(listLinkableStaff(staffById, membershipsById), displayName);
+    form.setValues({ ...values, displayName, staffId: isStaffChosen ? values.staffId : (namedStaff?.id ?? null) });
   }
 
   return (
@@ -57,7 +68,12 @@ export function InviteScreen() {
           autoComplete="off"
           {...form.getInputProps('email')}
         />
-        <AppTextInput label={t('member.name')} autoCapitalize="words" {...form.getInputProps('displayName')} />
+        <AppTextInput
+          label={t('member.name')}
+          autoCapitalize="words"
+          {...form.getInputProps('displayName')}
+          onChange={changeName}
+        />
         <StaffLinkInput value={form.values.staffId ?? NEW_STAFF_ID} onChange={selectStaff} />
       </Card>
       <RoleSection {...form.getInputProps('role')} />

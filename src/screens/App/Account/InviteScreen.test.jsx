@@ -26,6 +26,16 @@ test('an invitation is for a worker with a new staff record by default', async (
   ]);
 });
 
+test("typing an employee's name links their staff record", async () => {
+  const staff = buildStaff({ name: 'driver 2' });
+  const { server } = await renderApp({ records: { staff: [staff] } });
+  const invitations = stubSuccess(server, 'POST /invitations');
+
+  await submitInvitation();
+
+  await waitFor(() => expect(invitations).toMatchObject([{ staffId: staff.id }]));
+});
+
 test.each([
   ['', 'Driver 7'],
   ['Typed name', 'Typed name'],
