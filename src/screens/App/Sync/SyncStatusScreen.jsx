@@ -7,17 +7,21 @@ import { CardList } from '@components/organisms/CardList';
 import { Screen } from '@components/organisms/Screen';
 import { useFormatters } from '@context/FormattersContext';
 import { getSyncItemsByRecordId } from '@domain/syncStates';
+import { useRecords } from '@hooks/useRecords';
 import { useSyncNow, useSyncStatus } from '@hooks/useSyncStatus';
 import { sizes } from '@themes/layout';
 
 import { BlockedItemRow } from './BlockedItemRow';
 import { DeliveryRow } from './DeliveryRow';
+import { DraftsNotice } from './DraftsNotice';
 import { PendingItemRow } from './PendingItemRow';
 import { SyncSummaryCard } from './SyncSummaryCard';
 
 /** Each record has one row, for its first item: only that one can be sent, failed or in conflict. */
-function buildSections(t, syncItems, deliveries) {
-  const rows = [...getSyncItemsByRecordId(syncItems)].map(([id, [syncItem, ...laterItems]]) => ({
+function buildSections(t, records, syncItems, deliveries) {
+  const itemsByRecordId = getSyncItemsByRecordId(syncItems);
+  const isCurrent = ({ table, recordId }) => records[table].has(recordId) && !itemsByRecordId.has(recordId);
+  const rows = [...itemsByRecordId].map(([id, [syncItem, ...laterItems]]) => ({
     id,
     syncItem,
     laterItems,
@@ -27,7 +31,7 @@ function buildSections(t, syncItems, deliveries) {
     { title: t('sections.pending'), items: rows.filter(({ syncItem }) => syncItem.status === 'pending') },
     {
       title: t('sections.delivered'),
-      items: deliveries.map((delivery) => ({ id: `delivery:${delivery.recordId}`, delivery })),
+      items: deliveries.filter(isCurrent).map((delivery) => ({ id: `delivery:${delivery.recordId}`, delivery })),
     },
   ];
 }
@@ -37,7 +41,14 @@ export function SyncStatusScreen() {
   const { formatDateTime } = useFormatters();
   const { syncItems, deliveries, isSyncing, lastSyncAt } = useSyncStatus();
   const syncNow = useSyncNow();
-  const sections = useMemo(() => buildSections(t, syncItems, deliveries), [t, syncItems, deliveries]);
+  const records = useRecords();
+  const sections = useMemo(() => buildSections(t, records, syncItems, deliveries), [t, records, syncItems, deliveries]);
+  const header = (
+    <>
+      <SyncSummaryCard />
+      <DraftsNotice />
+    </>
+  );
 
   function renderRow({ syncItem, laterItems, delivery }) {
     if (delivery) {
@@ -60,7 +71,7 @@ export function SyncStatusScreen() {
         <Button label={t('syncNow')} icon={faArrowsRotate} variant="tonal" isLoading={isSyncing} onPress={syncNow} />
       }
     >
-      <CardList header={<SyncSummaryCard />} sections={sections} renderItem={renderRow} onRefresh={syncNow} />
+      <CardList header={header} sections={sections} renderItem={renderRow} onRefresh={syncNow} />
     </Screen>
   );
 }

@@ -33,6 +33,12 @@ test('"Sync now" sends a pending change, which is then listed as delivered', asy
   expect(await screen.findByText('Reached the office')).toBeOnTheScreen();
 });
 
+test('a synced draft is named as not submitted', async () => {
+  await editNotes(() => {});
+
+  expect(await screen.findByText(/1 of your entries is still a draft/)).toBeOnTheScreen();
+});
+
 describe('a failed change', () => {
   async function openFailedItem() {
     const app = await editNotes((server) => server.rejectItems(() => 'invalid_item'));
