@@ -6,8 +6,11 @@ import { getOrderWorkEntriesWithStatus } from '../orderRules';
 import { calculateInvoiceAmount, roundAmount } from '../orderTotals';
 import { calculatePriceLines, getPricingLookups } from '../pricing';
 
-/** Returns ready, or why more work may still be accepted on order: awaitingReview, hasDrafts or unfinished. */
+/** Returns invoiced, ready, or why more work may still be accepted on order: awaitingReview, hasDrafts or unfinished. */
 function getBillingState(records, order) {
+  if (order.status === 'invoiced') {
+    return 'invoiced';
+  }
   if (getOrderWorkEntriesWithStatus(records, order.id, 'submitted').length > 0) {
     return 'awaitingReview';
   }
@@ -21,13 +24,12 @@ export function sumInvoiceAmounts(items) {
   return sumDecimals(items.map((item) => item.amount));
 }
 
-function buildInvoice(records, { order, workEntries }, period) {
+function buildInvoice(records, order, workEntries) {
   return {
     orderId: order.id,
     customerId: order.customerId,
     taskTemplate: records.taskTemplates.get(order.taskTemplateId),
     workEntries: workEntries.sort((first, second) => compareStrings(first.date, second.date)),
-    outsidePeriodCount: workEntries.filter(({ date }) => !isDateInRange(date, period)).length,
     billingState: getBillingState(records, order),
     amount: calculateInvoiceAmount(records, order),
   };
@@ -44,7 +46,10 @@ export function buildBillingReport(records, period, locale) {
     .filter(({ workEntries }) => workEntries.length > 0);
   const invoices = unbilledOrders
     .filter(({ workEntries }) => workEntries.some(({ date }) => isDateInRange(date, period)))
-    .map((unbilledOrder) => buildInvoice(records, unbilledOrder, period))
+    .map(({ order, workEntries }) => ({
+      ...buildInvoice(records, order, workEntries),
+      outsidePeriodCount: workEntries.filter(({ date }) => !isDateInRange(date, period)).length,
+    }))
     .sort((first, second) => compareStrings(first.workEntries[0].date, second.workEntries[0].date));
   const invoicesByCustomerId = groupBy(invoices, (invoice) => invoice.customerId);
   const customers = sortByName(findByIds(records.customers, [...invoicesByCustomerId.keys()]), locale);
@@ -58,6 +63,12 @@ export function buildBillingReport(records, period, locale) {
     readyAmount: sumInvoiceAmounts(invoices.filter((invoice) => invoice.billingState === 'ready')),
     outsidePeriodOrderCount: unbilledOrders.length - invoices.length,
   };
+}
+
+/** Returns the `rows` of a billing report that holds only order, whatever its status. */
+export function buildOrderBillingReport(records, order) {
+  const invoice = buildInvoice(records, order, getOrderWorkEntriesWithStatus(records, order.id, 'accepted'));
+  return { rows: [{ customer: records.customers.get(order.customerId), invoices: [invoice] }] };
 }
 
 /**

@@ -14,8 +14,8 @@ import { useSyncNow } from '@hooks/useSyncStatus';
 import { OrderAttributesSection } from './OrderAttributesSection';
 import { OrderEntriesSection } from './OrderEntriesSection';
 import { OrderFieldsSection } from './OrderFieldsSection';
+import { OrderFooter } from './OrderFooter';
 import { OrderOwnerActions } from './OrderOwnerActions';
-import { OrderStepButton } from './OrderStepButton';
 import { OrderTotalsPanel } from './OrderTotalsPanel';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { OrderStatusPill } from '../shared/OrderStatusPill';
@@ -42,7 +42,7 @@ export function OrderDetailScreen({ route }) {
           : customer.name
       }
       headerTrailing={<OrderStatusPill status={order.status} size="medium" />}
-      footer={areWorkEntriesLoaded && nextStatus && <OrderStepButton order={order} nextStatus={nextStatus} />}
+      footer={areWorkEntriesLoaded && nextStatus && <OrderFooter order={order} nextStatus={nextStatus} />}
       onRefresh={syncNow}
     >
       {Boolean(order.notes) && <Notice title={t('notes')} message={order.notes} />}

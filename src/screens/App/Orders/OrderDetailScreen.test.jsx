@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { confirmQuestion } from '@tests/support/confirmQuestion';
 import { doubleTapText, waitForDoubleTapInterval } from '@tests/support/doubleTap';
+import { phone } from '@tests/support/phone/phoneState';
 import { owner, worker } from '@tests/support/recordingWorkspace';
 import { navigateTo, openTab, renderApp } from '@tests/support/renderApp';
 import {
@@ -50,7 +51,7 @@ test('offers a worker no owner action on a done order', async () => {
 test('lets a worker start an order and mark it done', async () => {
   const { server } = await openOrder({ membership: worker, orderStatus: 'open' });
 
-  await pressText('Start order');
+  await pressText('Mark as started');
   await waitForDoubleTapInterval();
   await pressText('Mark as done');
   await confirmQuestion();
@@ -61,7 +62,7 @@ test('lets a worker start an order and mark it done', async () => {
 test('a double tap on Start does not mark the order done', async () => {
   const { server } = await openOrder({ orderStatus: 'open' });
 
-  await doubleTapText('Start order', 'Mark as done');
+  await doubleTapText('Mark as started', 'Mark as done');
 
   await waitFor(() => expect(server.getRecord(mowingOrder.id).status).toBe('in_progress'));
   expect(screen.getByText('Mark as done')).toBeOnTheScreen();
@@ -117,4 +118,20 @@ test('says so when another device deletes the order', async () => {
   server.deleteRecord('orders', mowingOrder.id);
 
   expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});
+
+test("starts a worker's timer", async () => {
+  await openOrder({ membership: worker, orderStatus: 'open' });
+
+  await pressText('Start work');
+
+  expect(await screen.findByLabelText('Stop Driver 1')).toBeOnTheScreen();
+});
+
+test('exports the billed lines of an invoiced order', async () => {
+  await openOrder({ orderStatus: 'invoiced', workEntries: [buildAcceptedEntry()] });
+
+  await pressText('Export CSV');
+
+  await waitFor(() => expect(phone.sharedFiles[0].text).toMatch(/Invoiced,.*,Mowing,2,ha,50,100.00/));
 });

@@ -32,7 +32,7 @@ test('creates an order for the customer of the route', async () => {
 
   await pressText('Create order');
 
-  await screen.findByText('Start order');
+  await screen.findByText('Mark as started');
   await waitFor(() =>
     expect(server.listRecords('orders')).toMatchObject([
       { customerId: customer.id, taskTemplateId: mowing.id, fieldIds: [millField.id] },
@@ -63,4 +63,13 @@ test('locks customer and task once work is accepted', async () => {
 
   expect(await screen.findByLabelText('Customer: Hof Birkenweg')).toBeDisabled();
   expect(screen.getByLabelText('Task: Mowing')).toBeDisabled();
+});
+
+test("selects a customer's only field", async () => {
+  await openOrderForm(undefined, { fields: [millField], orders: [] });
+
+  await pressLabel('Customer: Choose');
+  await pressText(customer.name);
+
+  expect(await screen.findByLabelText('Fields: Mill Field')).toBeOnTheScreen();
 });

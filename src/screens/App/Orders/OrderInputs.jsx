@@ -7,6 +7,7 @@ import { PickerInput } from '@components/organisms/PickerInput';
 import { useFormatters } from '@context/FormattersContext';
 import { findByIds } from '@domain/collections';
 import { hasFixedAttributes } from '@domain/orderRules';
+import { getFieldsByCustomerId } from '@domain/recordIndexes';
 import { sumAreas } from '@domain/workedArea';
 import { useRecords } from '@hooks/useRecords';
 import { joinNames } from '@i18n/joinDetails';
@@ -27,7 +28,9 @@ export function OrderInputs({ form, order }) {
 
   function changeCustomer(nextCustomerId) {
     if (nextCustomerId !== customerId) {
-      form.setValues({ ...form.values, customerId: nextCustomerId, fieldIds: [] });
+      const customerFields = getFieldsByCustomerId(records.fields).get(nextCustomerId) ?? [];
+      const nextFieldIds = customerFields.length === 1 ? [customerFields[0].id] : [];
+      form.setValues({ ...form.values, customerId: nextCustomerId, fieldIds: nextFieldIds });
     }
   }
 

@@ -13,6 +13,8 @@ import { useRecords } from '@hooks/useRecords';
 import { useRepository } from '@hooks/useRepository';
 import { createOrderRepository } from '@repositories/orderRepository';
 
+import { ExportInvoiceButton } from './ExportInvoiceButton';
+
 export function OrderOwnerActions({ order }) {
   const { t } = useTranslation('orders');
   const navigation = useNavigation();
@@ -46,6 +48,7 @@ export function OrderOwnerActions({ order }) {
 
   return (
     <>
+      {order.status === 'invoiced' && <ExportInvoiceButton order={order} />}
       {previousStatus && (
         <Button
           label={stepBackLabel}

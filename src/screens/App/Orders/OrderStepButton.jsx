@@ -17,8 +17,8 @@ import { useRecords } from '@hooks/useRecords';
 import { useRepository } from '@hooks/useRepository';
 import { createOrderRepository } from '@repositories/orderRepository';
 
-/** The main action of an order: its step to nextStatus, or the review that must precede invoicing. */
-export function OrderStepButton({ order, nextStatus }) {
+/** An order's step to nextStatus, or the review that must precede invoicing. */
+export function OrderStepButton({ order, nextStatus, ...buttonProps }) {
   const { t } = useTranslation('orders');
   const { formatMoney } = useFormatters();
   const records = useRecords();
@@ -58,19 +58,20 @@ export function OrderStepButton({ order, nextStatus }) {
   }
 
   if (nextStatus === 'in_progress') {
-    return <Button label={label} icon={faFlag} onPress={() => runOnce(startOrder)} />;
+    return <Button {...buttonProps} label={label} icon={faFlag} onPress={() => runOnce(startOrder)} />;
   }
   if (nextStatus === 'done') {
-    return <Button label={label} icon={faCheck} onPress={() => runOnce(markOrderDone)} />;
+    return <Button {...buttonProps} label={label} icon={faCheck} onPress={() => runOnce(markOrderDone)} />;
   }
   if (submittedWorkEntries.length > 0) {
     return (
       <Button
+        {...buttonProps}
         label={t('steps.reviewFirst', { count: submittedWorkEntries.length })}
         icon={faInbox}
         onPress={() => runOnce(openReview)}
       />
     );
   }
-  return <Button label={label} icon={faFileInvoice} onPress={() => runOnce(markOrderInvoiced)} />;
+  return <Button {...buttonProps} label={label} icon={faFileInvoice} onPress={() => runOnce(markOrderInvoiced)} />;
 }

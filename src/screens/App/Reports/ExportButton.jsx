@@ -2,29 +2,21 @@ import { faFileArrowDown } from '@fortawesome/free-solid-svg-icons/faFileArrowDo
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/atoms/Button';
-import { useFormatters } from '@context/FormattersContext';
-import { usePlatform } from '@context/PlatformContext';
-import { formatCsv } from '@domain/csv';
-import { useAction } from '@hooks/useAction';
 import { useToday } from '@hooks/useNow';
-import { useRecords } from '@hooks/useRecords';
 
 import { REPORT_TYPES } from './reportTypes';
+import { useShareCsv } from './useShareCsv';
 
 /** Exports the report that is on screen. `report` is null while it is being calculated. */
 export function ExportButton({ reportKey, report, period, size }) {
   const { t } = useTranslation('reports');
-  const { locale, currency } = useFormatters();
-  const { sharing } = usePlatform();
-  const records = useRecords();
   const today = useToday();
-  const runAction = useAction();
+  const shareCsv = useShareCsv();
 
   function shareReport() {
-    const rows = REPORT_TYPES[reportKey].buildCsvRows(report, { t, records, currency });
     const dates = period.key === 'allTime' ? today : `${period.startDate}_${period.endDate}`;
-    const fileName = `${t(`${reportKey}.fileName`)}_${dates}.csv`;
-    return sharing.shareFile({ fileName, mimeType: 'text/csv', text: formatCsv(rows, locale) });
+    const { buildCsvRows } = REPORT_TYPES[reportKey];
+    return shareCsv({ baseName: `${t(`${reportKey}.fileName`)}_${dates}`, report, buildCsvRows });
   }
 
   return (
@@ -33,7 +25,7 @@ export function ExportButton({ reportKey, report, period, size }) {
       icon={faFileArrowDown}
       size={size}
       isDisabled={!report?.rows.length}
-      onPress={() => runAction(shareReport)}
+      onPress={shareReport}
     />
   );
 }
