@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** Is `{ openDetail, detailRoute }` inside the list pane of a split view, and null elsewhere. */
+/** Is `{ openDetail, closeDetail, detailRoute }` inside the list pane of a split view, and null elsewhere. */
 export const ListPaneContext = createContext(null);

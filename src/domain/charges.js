@@ -15,7 +15,7 @@ import { calculateBillableMinutes, calculateMinutes, isOpen } from './timeLines'
 /** The rate of a task's cost, and of time that is not billed. */
 export const NO_RATE = '0';
 
-function getBilledUnits({ areaHa, timeLines, quantityLines }, unitBasis) {
+export function getBilledUnits({ areaHa, timeLines, quantityLines }, unitBasis) {
   switch (unitBasis) {
     case 'ha':
       return { quantity: areaHa, unit: 'ha' };

@@ -5,7 +5,7 @@ import { findByIds, groupBy } from './collections';
 import { calculateOrderProgress } from './orderTotals';
 import { getPricingLookups } from './pricing';
 import { convertQuantity } from './quantities';
-import { findResource, isLongerThanDay, sumDistinctMinutes } from './timeLines';
+import { findResource, isLongerThanDay, isLongOvernight, sumDistinctMinutes } from './timeLines';
 import { findOverlaps } from './timeOverlaps';
 import { getAreaExcessPercent, sumAreas } from './workedArea';
 
@@ -32,7 +32,7 @@ function listResourceNames(records, timeLines) {
   return [...new Set(timeLines.map((timeLine) => findResource(records, timeLine)?.name))].filter(Boolean);
 }
 
-/** Returns one warning per other work entry, because a driver and the machines usually overlap together. */
+/** Returns one warning per other work entry, because the staff and the machines usually overlap together. */
 function buildOverlapWarnings(records, overlaps) {
   return [...groupBy(overlaps, (overlap) => overlap.otherWorkEntry)].map(([otherWorkEntry, group]) => ({
     type: 'overlap',
@@ -46,8 +46,9 @@ function buildOverlapWarnings(records, overlaps) {
 }
 
 function findLongLineWarnings(records, { timeLines }) {
-  const longLines = timeLines.filter(isLongerThanDay);
-  return longLines.length === 0 ? [] : [{ type: 'longLine', resourceNames: listResourceNames(records, longLines) }];
+  const type = timeLines.some(isLongerThanDay) ? 'longLine' : 'overnightLine';
+  const longLines = timeLines.filter(type === 'longLine' ? isLongerThanDay : isLongOvernight);
+  return longLines.length === 0 ? [] : [{ type, resourceNames: listResourceNames(records, longLines) }];
 }
 
 function findTaskChargeWarnings(workEntry, lookups) {
@@ -86,6 +87,7 @@ function listWarnings(records, workEntry, overlaps) {
   const lookups = getPricingLookups(records, workEntry);
   return [
     ...(order.status === 'invoiced' ? [{ type: 'invoicedOrder' }] : []),
+    ...(workEntry.reviewNote ? [{ type: 'resubmitted' }] : []),
     ...findEntryAndOrderAreaWarnings(records, workEntry, order),
     ...buildOverlapWarnings(records, overlaps),
     ...findLongLineWarnings(records, workEntry),

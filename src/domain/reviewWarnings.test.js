@@ -24,6 +24,10 @@ test('flags an entry on an invoiced order', () => {
   expect(findWarnings({}, { orderStatus: 'invoiced' })).toEqual([{ type: 'invoicedOrder' }]);
 });
 
+test('flags an entry that was returned before', () => {
+  expect(findWarnings({ reviewNote: 'Diesel is missing' })).toEqual([{ type: 'resubmitted' }]);
+});
+
 describe('area', () => {
   test('exactly 110 % raises no warning', () => {
     expect(findWarnings({ fieldIds: BOTH_FIELD_IDS, areaHa: '11' })).toEqual([]);
@@ -68,6 +72,16 @@ describe('time', () => {
     expect(findWarnings({ timeLines }, { otherWorkEntries: [otherWorkEntry] })).toEqual([
       { type: 'overlap', minutes: 60, resourceNames: ['Driver 1', 'Round baler'], otherWorkEntry },
     ]);
+  });
+
+  test.each([
+    ['18:00', '2026-07-15T06:01', ['overnightLine']],
+    ['18:00', '2026-07-15T06:00', []],
+    ['05:00', '2026-07-14T23:00', []],
+  ])('a line from %s to %s raises %j', (startTime, localEnd, expectedTypes) => {
+    const timeLines = [{ ...buildDriverLine(startTime, startTime), endAt: new Date(localEnd).toISOString() }];
+
+    expect(findWarnings({ timeLines }).map(({ type }) => type)).toEqual(expectedTypes);
   });
 
   test('a line over 24 hours raises a warning', () => {

@@ -1,4 +1,7 @@
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { isSameDay } from 'date-fns/isSameDay';
+
+const MAX_NIGHT_SHIFT_HOURS = 12;
 
 /** An open line has no end yet: its timer is running or paused. */
 export function isOpen(timeLine) {
@@ -64,6 +67,12 @@ export function calculateBillableMinutes(timeLines) {
 export function isLongerThanDay(timeLine) {
   const { start, end } = getSpan(timeLine);
   return !isOpen(timeLine) && end - start > millisecondsInDay;
+}
+
+/** Returns whether a closed line looks like a timer that was left running: over 12 hours, and past local midnight. */
+export function isLongOvernight(timeLine) {
+  const { start, end } = getSpan(timeLine);
+  return end - start > MAX_NIGHT_SHIFT_HOURS * millisecondsInHour && !isSameDay(start, end);
 }
 
 /** Returns the minutes by which local clocks went forward (positive) or back (negative) during a time line. */

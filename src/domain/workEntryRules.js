@@ -1,8 +1,11 @@
+import Big from 'big.js';
 import memoize from 'memoize-one';
 
 import { AppError } from './AppError';
 import { convertToCalendarDate } from './calendarDates';
+import { getBilledUnits } from './charges';
 import { compareStrings, findByIds } from './collections';
+import { isSectionVisible } from './detailLevels';
 import { canEditWorkEntry } from './permissions';
 import { getWorkEntriesByStatus } from './recordIndexes';
 import { hasOpenTimer } from './timers';
@@ -38,6 +41,18 @@ export function findContinuedDraft(drafts, { orderId, fieldId }, today) {
     (draft) => draft.orderId === orderId && (!fieldId || draft.fieldIds.includes(fieldId)),
   );
   return matchingDrafts.find(hasOpenTimer) ?? matchingDrafts.find((draft) => draft.date === today && !draft.reviewNote);
+}
+
+/** Lists the drafts of a user that the office returned. */
+export function listReturnedDrafts(workEntries, userId) {
+  return listDrafts(workEntries, userId).filter((draft) => draft.reviewNote);
+}
+
+/** Returns whether the work of an entry has ended without the units that taskTemplate bills and detailLevel shows. */
+export function isMissingBilledUnits(workEntry, { unitBasis }, detailLevel) {
+  const hasEnded = workEntry.timeLines.length > 0 && !hasOpenTimer(workEntry);
+  const isInputVisible = ['ha', 'hour'].includes(unitBasis) || isSectionVisible(detailLevel, 'production');
+  return hasEnded && isInputVisible && new Big(getBilledUnits(workEntry, unitBasis).quantity).eq(0);
 }
 
 /** Returns the earliest startAt of timeLines, or undefined without a line. */

@@ -1,4 +1,4 @@
-import { isLongerThanDay, isOpen } from '@domain/timeLines';
+import { isLongerThanDay, isLongOvernight, isOpen } from '@domain/timeLines';
 import { stopTimer } from '@domain/timers';
 
 import { useLongLineQuestion } from './useLongLineQuestion';
@@ -6,7 +6,7 @@ import { useOpenScreen } from './useOpenScreen';
 
 /**
  * Returns confirmStop(workEntryId, timeLines), which resolves to whether their timers may stop now. It asks only about
- * a timer that has run for more than 24 hours, and opens that line's editor if the user wants to correct it.
+ * a timer that was probably forgotten, and opens that line's editor if the user wants to correct it.
  */
 export function useStopQuestion() {
   const confirmLongLine = useLongLineQuestion();
@@ -14,7 +14,7 @@ export function useStopQuestion() {
 
   return async (workEntryId, timeLines) => {
     const stoppedLines = timeLines.filter(isOpen).map((timeLine) => stopTimer(timeLine, new Date()));
-    const longLine = stoppedLines.find(isLongerThanDay);
+    const longLine = stoppedLines.find((timeLine) => isLongerThanDay(timeLine) || isLongOvernight(timeLine));
     if (!longLine || (await confirmLongLine(longLine))) {
       return true;
     }

@@ -15,6 +15,7 @@ export function SplitView({ ListScreen, state, navigation, children }) {
     () => ({
       detailRoute,
       openDetail: (name, params) => navigation.reset({ index: 1, routes: [rootRoute, { name, params }] }),
+      closeDetail: () => navigation.reset({ index: 0, routes: [rootRoute] }),
     }),
     [navigation, rootRoute, detailRoute],
   );

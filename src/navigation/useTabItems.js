@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { selectSubmittedWorkEntries } from '@domain/reviewInbox';
-import { useIsOwner } from '@hooks/useMembership';
+import { listReturnedDrafts } from '@domain/workEntryRules';
+import { useIsOwner, useMembership } from '@hooks/useMembership';
 import { getTabName } from '@hooks/useOpenScreen';
 import { useRecordsSelector } from '@hooks/useRecords';
 
@@ -13,6 +14,9 @@ export function useTabItems({ state, navigation }) {
   const isOwner = useIsOwner();
   const reviewCount = useRecordsSelector((records) => (isOwner ? selectSubmittedWorkEntries(records).length : 0));
   const reviewRouteName = state.routeNames.includes(getTabName('ReviewList')) ? 'ReviewList' : 'OrderList';
+  const { userId } = useMembership();
+  const returnedCount = useRecordsSelector(({ workEntries }) => listReturnedDrafts(workEntries, userId).length);
+  const badgeCounts = { [reviewRouteName]: reviewCount, RecordHome: returnedCount };
 
   function openTab(route, isSelected) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -28,7 +32,7 @@ export function useTabItems({ state, navigation }) {
       label: t(`tabs.${rootRouteName}`),
       icon,
       isSelected,
-      badgeCount: rootRouteName === reviewRouteName ? reviewCount : 0,
+      badgeCount: badgeCounts[rootRouteName] ?? 0,
       onPress: () => openTab(route, isSelected),
     };
   });

@@ -10,7 +10,7 @@ import { Button } from '@components/atoms/Button';
 import { Column } from '@components/atoms/Column';
 import { IconTile } from '@components/atoms/IconTile';
 import { Row } from '@components/atoms/Row';
-import { useMembership } from '@hooks/useMembership';
+import { useIsOwner, useMembership } from '@hooks/useMembership';
 import { useOpenScreen } from '@hooks/useOpenScreen';
 import { useTable } from '@hooks/useRecords';
 import { sizes, spacing } from '@themes/layout';
@@ -21,6 +21,7 @@ import { PositionNotice } from '../shared/PositionNotice';
 export function EmptyWorkspaceCard({ positionState }) {
   const { t } = useTranslation('map');
   const { role } = useMembership();
+  const isOwner = useIsOwner();
   const openScreen = useOpenScreen();
   const hasCustomers = useTable('customers').size > 0;
   const textKey = `empty.${role}${hasCustomers ? 'Field' : 'Customer'}`;
@@ -36,10 +37,10 @@ export function EmptyWorkspaceCard({ positionState }) {
           <AppText variant="secondary">{t(`${textKey}Message`)}</AppText>
         </Column>
       </Row>
-      {role === 'owner' && !hasCustomers && (
+      {isOwner && !hasCustomers && (
         <Button label={t('empty.addCustomer')} icon={faPlus} onPress={() => openScreen('CustomerEdit')} />
       )}
-      {role === 'owner' && hasCustomers && (
+      {isOwner && hasCustomers && (
         <>
           <Button label={t('field.add')} icon={faPlus} onPress={() => openScreen('FieldEdit')} />
           <Button

@@ -84,7 +84,7 @@ test("lists the user's own entries with their states", async () => {
 
   const pills = await screen.findAllByText(/^(Draft|Returned|Received|Accepted)$/);
 
-  expect(pills.map((pill) => pill.props.children)).toEqual(['Draft', 'Returned', 'Received', 'Accepted']);
+  expect(pills.map((pill) => pill.props.children)).toEqual(['Returned', 'Draft', 'Received', 'Accepted']);
 });
 
 test('invites a user without entries or planned orders to record', async () => {
@@ -112,4 +112,17 @@ test('my hours shows the minutes of each day of an earlier week', async () => {
   await pressLabel('Previous week');
 
   expect(await screen.findByLabelText('Tuesday: 2 h 05 min')).toBeOnTheScreen();
+});
+
+test('a planned order shows the area that is done', async () => {
+  const workEntries = [buildWorkerEntry({ status: 'submitted', areaHa: '6' })];
+  await renderRecordTab({ orders: [{ ...order, plannedDate: TODAY }], workEntries });
+
+  expect(await screen.findByText(/6.00 ha of 10.00 ha done/)).toBeOnTheScreen();
+});
+
+test('a returned entry has a section of its own', async () => {
+  await renderRecordTab({ workEntries: [buildWorkerEntry({ reviewNote: 'Diesel is missing' })] });
+
+  expect(await screen.findByText('Returned by the office')).toBeOnTheScreen();
 });

@@ -95,6 +95,16 @@ test('leads from a missing price to the task editor', async () => {
   expect(await screen.findByDisplayValue('Mowing')).toBeOnTheScreen();
 });
 
+test('returns to the entry after its price is set', async () => {
+  await openReview(buildSubmittedEntry(), { taskTemplates: [{ ...mowing, pricePerUnit: '0' }] });
+  await pressText('Set the price');
+  await typeText('Price', '50');
+
+  await pressText('Save');
+
+  expect(await screen.findByText('Return with a note')).toBeOnTheScreen();
+});
+
 test('does not send an offline acceptance of an entry that the worker changed meanwhile', async () => {
   const workEntry = buildSubmittedEntry();
   const { server, getServerEntry } = await openReview(workEntry);

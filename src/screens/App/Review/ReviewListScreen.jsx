@@ -73,7 +73,11 @@ export function ReviewListScreen() {
       isScrollable={false}
       footer={
         acceptableWorkEntries.length > 0 && (
-          <AcceptAllButton workEntries={acceptableWorkEntries} variant={listPane ? 'tonal' : 'primary'} />
+          <AcceptAllButton
+            workEntries={acceptableWorkEntries}
+            variant={listPane ? 'tonal' : 'primary'}
+            onAccepted={() => listPane?.closeDetail()}
+          />
         )
       }
     >

@@ -8,7 +8,8 @@ import { Pill } from '@components/atoms/Pill';
 import { Row } from '@components/atoms/Row';
 import { AmountRow } from '@components/molecules/AmountRow';
 import { useFormatters } from '@context/FormattersContext';
-import { calculateTotals } from '@domain/pricing';
+import { convertToCalendarDate } from '@domain/calendarDates';
+import { calculateRevenue } from '@domain/pricing';
 import { getWarningsByWorkEntryId } from '@domain/reviewInbox';
 import { useNow } from '@hooks/useNow';
 import { getOrderDetails } from '@hooks/useOrderDetails';
@@ -24,13 +25,13 @@ export function ReviewRow({ records, workEntry, isSelected, onPress }) {
   const getAuthorName = useAuthorName();
   const { customer, taskTemplate } = getOrderDetails(records, workEntry.orderId);
   const [warning, ...otherWarnings] = getWarningsByWorkEntryId(records).get(workEntry.id) ?? [];
-  const timeText =
-    workEntry.status === 'submitted' ? formatTimeAgo(workEntry.updatedAt, now) : formatRelativeDate(workEntry.date);
+  const isRecent = workEntry.status === 'submitted' && workEntry.date === convertToCalendarDate(now);
+  const timeText = isRecent ? formatTimeAgo(workEntry.updatedAt, now) : formatRelativeDate(workEntry.date);
 
   return (
     <AmountRow
       title={customer.name}
-      amountText={formatMoney(calculateTotals(records, [workEntry]).revenue)}
+      amountText={formatMoney(calculateRevenue(records, [workEntry]))}
       leading={
         <FieldThumbnail
           boundary={records.fields.get(workEntry.fieldIds[0])?.boundary}

@@ -20,6 +20,7 @@ function getMessageValues(warning, { formatArea, formatDuration, formatPercent, 
     case 'overlap':
       return { names: warning.resourceNames.join(', '), duration: formatDuration(warning.minutes) };
     case 'longLine':
+    case 'overnightLine':
       return { names: warning.resourceNames.join(', ') };
     case 'zeroUnits':
     case 'missingPrice':

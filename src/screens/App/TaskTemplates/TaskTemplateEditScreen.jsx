@@ -44,10 +44,11 @@ export function TaskTemplateEditScreen({ route, navigation }) {
     async onSubmit(values, baseRecord) {
       if (taskTemplate) {
         await updateTaskTemplate(baseRecord, values);
+        navigation.goBack();
       } else {
         await (parent ? extendTaskTemplate(parent.id, values) : createTaskTemplate(values));
+        navigation.popTo('TaskTemplateList');
       }
-      navigation.popTo('TaskTemplateList');
     },
   });
   const { unitBasis } = form.values;

@@ -4,6 +4,7 @@ import { AppText } from '@components/atoms/AppText';
 import { Column } from '@components/atoms/Column';
 import { Row } from '@components/atoms/Row';
 import { useDecimalText } from '@components/molecules/useDecimalText';
+import { useTheme } from '@context/ThemeContext';
 
 import { FigureInput } from './FigureInput';
 import { styles } from './FigureInputRow.styles';
@@ -20,13 +21,14 @@ export function FigureInputRow({
   onBlur,
   children,
 }) {
+  const { isLargeText } = useTheme();
   const { text, ambiguityError, changeText } = useDecimalText(value, onChange);
   const message = ambiguityError ?? error;
 
   return (
     <Column gap="xs" style={styles.row}>
       <Row isWrapping gap="xs" justify="flex-end">
-        <View style={styles.title}>{children}</View>
+        <View style={[styles.title, !isLargeText && styles.narrowTitle]}>{children}</View>
         <Row gap="xs" style={styles.controls}>
           {leadingButton}
           <FigureInput

@@ -55,6 +55,7 @@ export const TimeSection = memo(function TimeSection({ workEntry, isEditable }) 
     <>
       <Section title={t('time.title')} action={isEditable && { label: addLabel, onPress: () => setIsPickerOpen(true) }}>
         {rows.length === 0 && <EmptyRow message={t('time.empty')} />}
+        {hasAllTimersRow && <AllTimersRow workEntryId={workEntry.id} resources={rows} openLines={openLines} />}
         {rows.map((row) => (
           <ResourceRows
             key={row.resourceId}
@@ -68,7 +69,6 @@ export const TimeSection = memo(function TimeSection({ workEntry, isEditable }) 
         {hasStaffTotal && (
           <ReadOnlyFigureRow title={t('time.staffTotal')} figure={formatDuration(sumMinutes(staffLines))} />
         )}
-        {hasAllTimersRow && <AllTimersRow workEntryId={workEntry.id} resources={rows} openLines={openLines} />}
       </Section>
       {needsResource && (
         <ResourcePicker

@@ -103,6 +103,15 @@ describe('timers', () => {
     expect(await screen.findByText('600 min')).toBeOnTheScreen();
   });
 
+  test('stopping the next morning asks whether that is right', async () => {
+    await renderEntry({ timeLines: [runningLine] });
+    freezeDate('06:00', '2026-07-15');
+
+    await pressLabel('Stop Driver 1');
+
+    expect(await screen.findByText('Running since yesterday')).toBeOnTheScreen();
+  });
+
   test('a paused machine timer can be resumed at level basic', async () => {
     const pausedLine = { ...runningLine, kind: 'machine', resourceId: baler.id, pausedAt: runningLine.startAt };
     await renderEntry({ timeLines: [pausedLine] }, { companies: [buildCompany({ detailLevel: 'basic' })] });
@@ -159,6 +168,16 @@ describe('manual times', () => {
     expect(await screen.findAllByText('08:00 – 09:30')).toHaveLength(2);
   });
 
+  test('a correction also applies to the lines with the same times', async () => {
+    await renderEntry({ timeLines: addMachineLine(driverLine) });
+    await fireEventAsync.press(screen.getAllByText('08:00 – 12:00')[0]);
+    await pickTimes('08:00', '11:00');
+
+    await pressText('Save');
+
+    expect(await screen.findAllByText('08:00 – 11:00')).toHaveLength(2);
+  });
+
   test('Undo restores a removed line', async () => {
     await renderEntry({ timeLines: [driverLine] });
     await pressText('08:00 – 12:00');
@@ -201,4 +220,21 @@ test('a line mentions a clock change', async () => {
   await renderEntry({ date: '2026-03-29', timeLines: [timeLine] });
 
   expect(await screen.findByText('01:40 – 03:20 · Clocks went forward by 60 min')).toBeOnTheScreen();
+});
+
+describe('an entry without billed units', () => {
+  const MESSAGE = /no pieces or bales are recorded/;
+
+  test('says so once its timers have stopped', async () => {
+    await renderEntry({ timeLines: [driverLine] });
+
+    expect(await screen.findByText(MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('says nothing while a timer runs', async () => {
+    await renderEntry({ timeLines: [runningLine] });
+    await screen.findByLabelText('Stop Driver 1');
+
+    expect(screen.queryByText(MESSAGE)).toBeNull();
+  });
 });

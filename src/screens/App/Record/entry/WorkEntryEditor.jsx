@@ -20,6 +20,7 @@ import { StateNotice } from './StateNotice';
 import { SubmitFooter } from './SubmitFooter';
 import { TimeSection } from './TimeSection';
 import { useWorkEntryForm } from './useWorkEntryForm';
+import { ZeroUnitsNotice } from './ZeroUnitsNotice';
 import { PhotoSection } from '../../shared/PhotoSection';
 import { TabScreen } from '../../shared/TabScreen';
 
@@ -46,6 +47,7 @@ export function WorkEntryEditor({ workEntry }) {
       {isEditableDraft && instructions !== '' && <Notice tone="neutral" message={instructions} />}
       <AreaSection {...sectionProps} form={form} customerId={customer?.id} />
       <TimeSection {...sectionProps} />
+      {isEditableDraft && taskTemplate && <ZeroUnitsNotice workEntry={workEntry} taskTemplate={taskTemplate} />}
       {isSectionVisible(detailLevel, 'production') && (
         <QuantitySection {...sectionProps} form={form} kind="production" />
       )}

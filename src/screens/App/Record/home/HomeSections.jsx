@@ -36,7 +36,8 @@ export function HomeSections() {
   }
 
   const runningWork = drafts.filter(hasOpenTimer);
-  const stoppedDrafts = drafts.filter((draft) => !hasOpenTimer(draft));
+  const returnedDrafts = drafts.filter((draft) => !hasOpenTimer(draft) && draft.reviewNote);
+  const stoppedDrafts = drafts.filter((draft) => !hasOpenTimer(draft) && !draft.reviewNote);
   const ordersWithoutTimer = plannedOrders.filter((order) => runningWork.every(({ orderId }) => orderId !== order.id));
   const seeAllAction = { label: t('actions.seeAll'), onPress: () => openScreen('MyEntries') };
   return (
@@ -47,6 +48,9 @@ export function HomeSections() {
             <RunningWorkRow key={workEntry.id} workEntry={workEntry} runOnce={runOnce} />
           ))}
         </Section>
+      )}
+      {returnedDrafts.length > 0 && (
+        <Section title={t('notices.returned')}>{returnedDrafts.map(renderEntryRow)}</Section>
       )}
       <PlannedOrdersSection orders={ordersWithoutTimer} runOnce={runOnce} />
       {stoppedDrafts.length > 0 && (

@@ -28,7 +28,8 @@ export function TimeLineForm({ workEntry, resourceId, timeLine }) {
   const { title } = useOrderDetails(workEntry.orderId);
   const { saveTimeLines } = useRepository(createWorkEntryRepository);
   const confirmLongLine = useLongLineQuestion();
-  const [appliesToRelatedLines, setAppliesToRelatedLines] = useState(false);
+  // Lines that ran together are usually wrong together, as after a forgotten timer.
+  const [appliesToRelatedLines, setAppliesToRelatedLines] = useState(Boolean(timeLine));
 
   const editedLine = timeLine ?? { kind: getResourceKind(records, resourceId), resourceId };
   const resourceName = findResource(records, editedLine)?.name;
