@@ -1,5 +1,5 @@
 import { buildRecords, buildWorkEntry } from '@tests/support/factories';
-import { baler, buildRecordingWorkspace, buildWorkerEntry, driver } from '@tests/support/recordingWorkspace';
+import { baler, buildRecordingWorkspace, buildWorkerEntry, workerStaff } from '@tests/support/recordingWorkspace';
 import { buildLocalTime, buildTimeLineBetween } from '@tests/support/timeLineFactories';
 
 import {
@@ -78,9 +78,9 @@ test.each([
   ['08:00:40', 1],
   ['08:01', 0],
 ])('listRelatedLines of a line from 08:00, beside one from %s, has length %d', (startTime, expected) => {
-  const driverLine = buildTimeLineBetween('08:00', '12:00', { resourceId: driver.id });
+  const staffLine = buildTimeLineBetween('08:00', '12:00', { resourceId: workerStaff.id });
   const balerLine = buildTimeLineBetween(startTime, '12:00', { kind: 'machine', resourceId: baler.id });
-  const workEntry = buildWorkerEntry({ timeLines: [driverLine, balerLine] });
+  const workEntry = buildWorkerEntry({ timeLines: [staffLine, balerLine] });
 
-  expect(listRelatedLines(buildRecords(buildRecordingWorkspace()), workEntry, driverLine)).toHaveLength(expected);
+  expect(listRelatedLines(buildRecords(buildRecordingWorkspace()), workEntry, staffLine)).toHaveLength(expected);
 });

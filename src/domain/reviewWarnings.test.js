@@ -3,7 +3,7 @@ import { diesel, longMeadow, millField } from '@tests/support/recordingWorkspace
 import {
   buildAcceptedEntry,
   buildBalerLine,
-  buildDriverLine,
+  buildStaffLine,
   buildReviewRecords,
   buildSubmittedEntry,
   mowing,
@@ -64,9 +64,9 @@ describe('area', () => {
 
 describe('time', () => {
   test('a driver and a machine that overlap the same entry raise one warning', () => {
-    const timeLines = [buildDriverLine('08:00', '12:00'), buildBalerLine('08:00', '12:00')];
+    const timeLines = [buildStaffLine('08:00', '12:00'), buildBalerLine('08:00', '12:00')];
     const otherWorkEntry = buildAcceptedEntry({
-      timeLines: [buildDriverLine('11:00', '13:00'), buildBalerLine('11:30', '13:00')],
+      timeLines: [buildStaffLine('11:00', '13:00'), buildBalerLine('11:30', '13:00')],
     });
 
     expect(findWarnings({ timeLines }, { otherWorkEntries: [otherWorkEntry] })).toEqual([
@@ -79,13 +79,13 @@ describe('time', () => {
     ['18:00', '2026-07-15T06:00', []],
     ['05:00', '2026-07-14T23:00', []],
   ])('a line from %s to %s raises %j', (startTime, localEnd, expectedTypes) => {
-    const timeLines = [{ ...buildDriverLine(startTime, startTime), endAt: new Date(localEnd).toISOString() }];
+    const timeLines = [{ ...buildStaffLine(startTime, startTime), endAt: new Date(localEnd).toISOString() }];
 
     expect(findWarnings({ timeLines }).map(({ type }) => type)).toEqual(expectedTypes);
   });
 
   test('a line over 24 hours raises a warning', () => {
-    const timeLines = [{ ...buildDriverLine('08:00', '09:00'), endAt: '2026-07-15T06:01:00Z' }];
+    const timeLines = [{ ...buildStaffLine('08:00', '09:00'), endAt: '2026-07-15T06:01:00Z' }];
 
     expect(findWarnings({ timeLines })).toEqual([{ type: 'longLine', resourceNames: ['Driver 1'] }]);
   });
@@ -99,7 +99,7 @@ describe('time', () => {
   ])(
     'unitBasis=%s with staff from 08:00 to %s and a machine to %s raises %j',
     (unitBasis, staffEnd, machineEnd, expectedTypes) => {
-      const timeLines = [buildDriverLine('08:00', staffEnd), buildBalerLine('08:00', machineEnd)];
+      const timeLines = [buildStaffLine('08:00', staffEnd), buildBalerLine('08:00', machineEnd)];
 
       const warnings = findWarnings({ timeLines }, { taskTemplates: [{ ...mowing, unitBasis }] });
 

@@ -5,6 +5,7 @@ import { selectOrders } from './orderList';
 import { hasOrderParents, isUnfinished } from './orderRules';
 import { buildSearchText, createSearchMatcher } from './textSearch';
 import { getFirstStartAt } from './workEntryRules';
+import { isCounted } from './workEntryState';
 
 function haveSameItems([first], [second]) {
   return first.length === second.length && first.every((item, index) => item === second[index]);
@@ -21,9 +22,9 @@ export function sortNewestFirst(workEntries) {
 const sortUnlessUnchanged = memoize(sortNewestFirst, haveSameItems);
 
 /** Lists the submitted and accepted entries that a user created, newest first. */
-export function listSentWorkEntries(workEntries, userId) {
+export function listCountedWorkEntries(workEntries, userId) {
   return sortUnlessUnchanged(
-    [...workEntries.values()].filter((workEntry) => workEntry.createdBy === userId && workEntry.status !== 'draft'),
+    [...workEntries.values()].filter((workEntry) => workEntry.createdBy === userId && isCounted(workEntry)),
   );
 }
 

@@ -9,7 +9,7 @@ function buildEntry(localStart, localEnd, resourceId = 'driver') {
   return buildWorkEntry({ timeLines: [buildTimeLine({ resourceId, startAt, endAt })] });
 }
 
-function calculateDriverWeek(...workEntries) {
+function calculateStaffWeek(...workEntries) {
   return calculateWeekHours(workEntries, 'driver', '2026-07-13');
 }
 
@@ -19,7 +19,7 @@ test('getWeekStartDate of a Sunday is the Monday before', () => {
 
 describe('calculateWeekHours', () => {
   test('counts a line on the local day of its start', () => {
-    const { days } = calculateDriverWeek(
+    const { days } = calculateStaffWeek(
       buildEntry('2026-07-13T00:30', '2026-07-13T01:30'),
       buildEntry('2026-07-19T23:00', '2026-07-20T01:00'),
     );
@@ -28,7 +28,7 @@ describe('calculateWeekHours', () => {
   });
 
   test('counts overlapping time once', () => {
-    const { days } = calculateDriverWeek(
+    const { days } = calculateStaffWeek(
       buildEntry('2026-07-13T08:00', '2026-07-13T12:00'),
       buildEntry('2026-07-13T11:00', '2026-07-13T13:00'),
     );
@@ -37,7 +37,7 @@ describe('calculateWeekHours', () => {
   });
 
   test('counts time once that overlaps a line of the day before', () => {
-    const { days } = calculateDriverWeek(
+    const { days } = calculateStaffWeek(
       buildEntry('2026-07-12T21:00', '2026-07-13T03:00'),
       buildEntry('2026-07-13T00:30', '2026-07-13T04:00'),
     );
@@ -46,7 +46,7 @@ describe('calculateWeekHours', () => {
   });
 
   test('sums the days', () => {
-    const { minutes } = calculateDriverWeek(
+    const { minutes } = calculateStaffWeek(
       buildEntry('2026-07-13T08:00', '2026-07-13T09:00'),
       buildEntry('2026-07-14T08:00', '2026-07-14T08:30'),
     );
@@ -59,7 +59,7 @@ describe('calculateWeekHours', () => {
     ['the next week', buildEntry('2026-07-20T00:30', '2026-07-20T01:30')],
     ['an open timer', buildEntry('2026-07-13T08:00', null)],
   ])('lists no line of %s', (_, workEntry) => {
-    expect(calculateDriverWeek(workEntry).days.flatMap((day) => day.lines)).toEqual([]);
+    expect(calculateStaffWeek(workEntry).days.flatMap((day) => day.lines)).toEqual([]);
   });
 });
 

@@ -1,10 +1,10 @@
 import { calculateTotals } from '@domain/pricing';
 import { buildOrder } from '@tests/support/factories';
-import { customer, driver, millField, owner, worker } from '@tests/support/recordingWorkspace';
+import { customer, workerStaff, millField, owner, worker } from '@tests/support/recordingWorkspace';
 import { createRepositoryContext } from '@tests/support/repositoryContext';
 import {
   buildAcceptedEntry,
-  buildDriverLine,
+  buildStaffLine,
   buildReviewWorkspace,
   buildSubmittedEntry,
   mowing,
@@ -40,14 +40,14 @@ describe('acceptWorkEntries', () => {
   });
 
   test('keeps frozen rates and adds the missing ones', async () => {
-    const timeLines = [buildDriverLine('08:00', '09:00')];
+    const timeLines = [buildStaffLine('08:00', '09:00')];
     const { repository, getEntry } = await setUpRepository(buildSubmittedEntry({ billingRates: OLD_RATES, timeLines }));
 
     await repository.acceptWorkEntries([getEntry()]);
 
     expect(getEntry()).toMatchObject({
-      billingRates: { ...OLD_RATES, [driver.id]: '30' },
-      costRates: { [driver.id]: '20' },
+      billingRates: { ...OLD_RATES, [workerStaff.id]: '30' },
+      costRates: { [workerStaff.id]: '20' },
     });
   });
 

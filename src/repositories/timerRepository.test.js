@@ -5,7 +5,7 @@ import {
   baler,
   buildRecordingWorkspace,
   buildWorkerEntry,
-  driver,
+  workerStaff,
   longMeadow,
   millField,
   order,
@@ -17,7 +17,7 @@ import { buildLocalTime } from '@tests/support/timeLineFactories';
 import { createTimerRepository } from './timerRepository';
 
 const TARGET = { orderId: order.id };
-const DRIVER_RESOURCE = { kind: 'staff', resourceId: driver.id };
+const DRIVER_RESOURCE = { kind: 'staff', resourceId: workerStaff.id };
 
 async function setUpRepository(recordOverrides) {
   const records = buildRecordingWorkspace(recordOverrides);
@@ -31,9 +31,9 @@ async function setUpRepository(recordOverrides) {
 
 describe('startWork', () => {
   test.each([
-    ['the driver and the default machines', {}, [driver.id, baler.id]],
-    ['no machine at level basic', { companies: [buildCompany({ detailLevel: 'basic' })] }, [driver.id]],
-    ['no deactivated machine', { machines: [{ ...baler, active: false }] }, [driver.id]],
+    ['the driver and the default machines', {}, [workerStaff.id, baler.id]],
+    ['no machine at level basic', { companies: [buildCompany({ detailLevel: 'basic' })] }, [workerStaff.id]],
+    ['no deactivated machine', { machines: [{ ...baler, active: false }] }, [workerStaff.id]],
     ['no staff for a user without a staff record', { memberships: [{ ...worker, staffId: null }] }, [baler.id]],
   ])('starts %s', async (_, recordOverrides, expected) => {
     const { repository, getEntry } = await setUpRepository(recordOverrides);

@@ -28,20 +28,20 @@ describe('a customer', () => {
 describe("a worker's own entry", () => {
   async function openOwnEntry(status) {
     const workspace = buildCustomerWorkspace();
-    const driver = buildStaff();
-    const membership = buildMembership({ role: 'worker', staffId: driver.id });
+    const workerStaff = buildStaff();
+    const membership = buildMembership({ role: 'worker', staffId: workerStaff.id });
     const workEntry = buildWorkEntry({
       orderId: workspace.orders[0].id,
       createdBy: membership.userId,
       status,
       areaHa: '1',
       notes: 'Gate was locked.',
-      timeLines: [buildTimeLine({ resourceId: driver.id })],
+      timeLines: [buildTimeLine({ resourceId: workerStaff.id })],
     });
     await renderApp({
       session: 'worker',
       membership,
-      records: { ...workspace, staff: [driver], workEntries: [workEntry] },
+      records: { ...workspace, staff: [workerStaff], workEntries: [workEntry] },
     });
     await openTab('Record');
     await pressText('Baling · Hof Birkenweg');

@@ -4,7 +4,7 @@ import { customer, diesel, longMeadow, millField } from '@tests/support/recordin
 import {
   buildAcceptedEntry,
   buildBalerLine,
-  buildDriverLine,
+  buildStaffLine,
   buildReviewWorkspace,
   buildSubmittedEntry,
   mowing,
@@ -46,8 +46,8 @@ export function buildExtremeOrderWorkspace() {
         fieldIds: [longMeadow.id],
         areaHa: '9',
         timeLines: [
-          { ...buildDriverLine('08:00', '09:00'), endAt: '2026-07-15T12:00:00Z' },
-          buildDriverLine('10:00', '11:00'),
+          { ...buildStaffLine('08:00', '09:00'), endAt: '2026-07-15T12:00:00Z' },
+          buildStaffLine('10:00', '11:00'),
           buildBalerLine('08:00', '12:00'),
         ],
         quantityLines: [buildDieselLine(), buildDieselLine()],

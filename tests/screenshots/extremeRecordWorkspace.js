@@ -15,7 +15,7 @@ import {
   buildWorkerEntry,
   customer,
   diesel,
-  driver,
+  workerStaff,
   hayBales,
   longMeadow,
   millField,
@@ -30,7 +30,7 @@ export const LONG_PRODUCT_NAME = 'Kohlensaurer Magnesiumkalk 85, erdfeucht';
 
 function buildHoursLine(resource, startHour, endHour) {
   return buildTimeLine({
-    kind: resource === driver ? 'staff' : 'machine',
+    kind: resource === workerStaff ? 'staff' : 'machine',
     resourceId: resource.id,
     startAt: new Date(Date.UTC(2026, 6, 13, startHour)).toISOString(),
     endAt: new Date(Date.UTC(2026, 6, 13, endHour)).toISOString(),
@@ -68,7 +68,7 @@ export function buildExtremeRecordWorkspace(detailLevel = 'full') {
         fieldIds: [longMeadow.id],
         areaHa: '6',
         notes: 'Wet corner by the ditch left out.',
-        timeLines: [buildHoursLine(driver, 6, 10), buildHoursLine(baler, 6, 10)],
+        timeLines: [buildHoursLine(workerStaff, 6, 10), buildHoursLine(baler, 6, 10)],
       }),
       buildWorkerEntry({ ...balingAttributes, status: 'submitted', createdBy: owner.userId }),
       buildWorkerEntry({
@@ -77,7 +77,7 @@ export function buildExtremeRecordWorkspace(detailLevel = 'full') {
         reviewNote: 'The field has only 4 ha. Please check the area.',
         fieldIds: [millField.id],
         areaHa: '5.6',
-        timeLines: [buildHoursLine(driver, 9, 23), buildHoursLine(longMachine, 9, 23)],
+        timeLines: [buildHoursLine(workerStaff, 9, 23), buildHoursLine(longMachine, 9, 23)],
         quantityLines: [buildQuantityLine({ productId: longProduct.id, quantity: '128450.5', unit: 'kg' })],
       }),
     ],

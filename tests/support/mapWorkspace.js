@@ -3,7 +3,7 @@ import { buildPosition, buildSquareField } from './fieldGeometry';
 import { makeMapReady } from './phone/phoneControls';
 import { renderApp } from './renderApp';
 
-const driver = buildStaff();
+const workerStaff = buildStaff();
 
 export const customer = buildCustomer({ name: 'Hof Birkenweg', phone: '0171 3920011' });
 const neighbor = buildCustomer({ name: 'Agrar Eichenfeld' });
@@ -22,9 +22,9 @@ export function buildLongMeadowOrder(overrides) {
 /** Opens the app on a workspace of three fields. */
 export function renderMapWorkspace({ role = 'owner', records, phoneState = IN_LONG_MEADOW } = {}) {
   return renderApp({
-    membership: buildMembership({ role, staffId: driver.id }),
+    membership: buildMembership({ role, staffId: workerStaff.id }),
     records: {
-      staff: [driver],
+      staff: [workerStaff],
       customers: [customer, neighbor],
       taskTemplates: [baling, mowing],
       fields: [distantField, millField, longMeadow],

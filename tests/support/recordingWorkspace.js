@@ -13,11 +13,11 @@ import {
 
 // The smallest workspace in which a worker can record: one baling order on two fields.
 
-export const driver = buildStaff({ name: 'Driver 1', costPerHour: '20', billPerHour: '30' });
+export const workerStaff = buildStaff({ name: 'Driver 1', costPerHour: '20', billPerHour: '30' });
 export const baler = buildMachine({ name: 'Round baler', type: 'Baler', costPerHour: '25', billPerHour: '40' });
 export const diesel = buildProduct({ name: 'Diesel', purchasePrice: '1.40', salePrice: '1.75' });
 export const hayBales = buildProduct({ name: 'Hay bales', kind: 'production', unit: 'bale' });
-export const worker = buildMembership({ role: 'worker', staffId: driver.id, displayName: driver.name });
+export const worker = buildMembership({ role: 'worker', staffId: workerStaff.id, displayName: workerStaff.name });
 export const owner = buildMembership();
 export const customer = buildCustomer();
 export const longMeadow = buildField({ customerId: customer.id, name: 'Long Meadow', areaHa: '6.00' });
@@ -42,7 +42,7 @@ export const order = buildOrder({
 export function buildRecordingWorkspace(overrides) {
   return {
     companies: [buildCompany()],
-    staff: [driver],
+    staff: [workerStaff],
     memberships: [worker, owner],
     machines: [baler],
     products: [diesel, hayBales],

@@ -1,5 +1,5 @@
 import { buildRecords, buildTaskTemplate } from './factories';
-import { baler, buildRecordingWorkspace, buildWorkerEntry, driver, order } from './recordingWorkspace';
+import { baler, buildRecordingWorkspace, buildWorkerEntry, workerStaff, order } from './recordingWorkspace';
 import { buildTimeLineBetween } from './timeLineFactories';
 
 // The recording workspace, with its 10 ha order priced at 50 per ha.
@@ -29,8 +29,8 @@ export function buildAcceptedEntry(overrides) {
   return buildSubmittedEntry({ status: 'accepted', ...overrides });
 }
 
-export function buildDriverLine(startTime, endTime) {
-  return buildTimeLineBetween(startTime, endTime, { kind: 'staff', resourceId: driver.id });
+export function buildStaffLine(startTime, endTime) {
+  return buildTimeLineBetween(startTime, endTime, { kind: 'staff', resourceId: workerStaff.id });
 }
 
 export function buildBalerLine(startTime, endTime) {

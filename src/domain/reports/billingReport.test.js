@@ -4,7 +4,7 @@ import { buildCustomer, buildOrder } from '@tests/support/factories';
 import { customer } from '@tests/support/recordingWorkspace';
 import {
   buildAcceptedEntry,
-  buildDriverLine,
+  buildStaffLine,
   buildReviewRecords,
   buildSubmittedEntry,
   mowing,
@@ -85,7 +85,7 @@ describe('calculateInvoiceLines', () => {
 
   test('leaves out time that is not billed', () => {
     const { lines } = calculateLines({
-      workEntries: [buildAcceptedEntry({ timeLines: [buildDriverLine('08:00', '09:00')] })],
+      workEntries: [buildAcceptedEntry({ timeLines: [buildStaffLine('08:00', '09:00')] })],
     });
 
     expect(lines.map(({ priceLine }) => priceLine.category)).toEqual(['task']);

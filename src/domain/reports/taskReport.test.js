@@ -1,8 +1,8 @@
 import { buildOrder, buildTaskTemplate } from '@tests/support/factories';
-import { customer, driver } from '@tests/support/recordingWorkspace';
+import { customer, workerStaff } from '@tests/support/recordingWorkspace';
 import {
   buildAcceptedEntry,
-  buildDriverLine,
+  buildStaffLine,
   buildReviewRecords,
   buildSubmittedEntry,
   mowing,
@@ -12,7 +12,7 @@ import {
 import { buildTaskReport } from './taskReport';
 
 const JULY = { startDate: '2026-07-01', endDate: '2026-07-31' };
-const timedEntry = buildAcceptedEntry({ timeLines: [buildDriverLine('08:00', '09:30')] });
+const timedEntry = buildAcceptedEntry({ timeLines: [buildStaffLine('08:00', '09:30')] });
 
 function buildReport(overrides) {
   return buildTaskReport(buildReviewRecords(overrides), JULY);
@@ -48,5 +48,5 @@ test.each([{ status: 'draft' }, { date: '2026-08-01' }])('leaves out an entry wi
 });
 
 test('has no margin while costs have not been pulled', () => {
-  expect(buildReport({ staff: [{ ...driver, costPerHour: null }], workEntries: [timedEntry] }).margin).toBeNull();
+  expect(buildReport({ staff: [{ ...workerStaff, costPerHour: null }], workEntries: [timedEntry] }).margin).toBeNull();
 });

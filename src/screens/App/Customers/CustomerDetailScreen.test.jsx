@@ -9,7 +9,7 @@ import { pressLabel, pressText } from '@tests/support/userEvents';
 
 const workspace = buildCustomerWorkspace();
 const [customer, , , customerWithoutOrders, archivedCustomer] = workspace.customers;
-const driver = buildStaff({ costPerHour: '30' });
+const workerStaff = buildStaff({ costPerHour: '30' });
 const currentYear = new Date().getFullYear();
 
 // Each entry earns 50 per ha and costs 30.
@@ -23,12 +23,12 @@ const workEntries = [
     status: 'submitted',
     date,
     areaHa,
-    timeLines: [buildTimeLine({ resourceId: driver.id })],
+    timeLines: [buildTimeLine({ resourceId: workerStaff.id })],
   }),
 );
 
 async function openCustomer({ id }, { session, records } = {}) {
-  const app = await renderApp({ session, records: { ...workspace, staff: [driver], workEntries, ...records } });
+  const app = await renderApp({ session, records: { ...workspace, staff: [workerStaff], workEntries, ...records } });
   await openTab('Customers');
   await navigateTo('CustomerDetail', { customerId: id });
   return app;

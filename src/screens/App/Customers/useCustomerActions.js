@@ -16,26 +16,26 @@ export function useCustomerActions(customer) {
   const requestConfirmation = useConfirmation();
   const runAction = useAction();
   const isInUse = useRecordsSelector((records) => isCustomerInUse(records, customer?.id));
-  const translate = (key) => t(`manage.${key}`, { name: customer.name });
+  const translateManageKey = (key) => t(`manage.${key}`, { name: customer.name });
 
   async function restoreCustomer() {
     if (await runAction(() => repository.restoreCustomer(customer.id))) {
-      showToast(translate('restored'));
+      showToast(translateManageKey('restored'));
     }
   }
 
   async function archiveCustomer() {
     if (await runAction(() => repository.archiveCustomer(customer.id))) {
-      showToast(translate('archived'), { label: t('actions.undo'), onPress: restoreCustomer });
+      showToast(translateManageKey('archived'), { label: t('actions.undo'), onPress: restoreCustomer });
       navigation.goBack();
     }
   }
 
   async function offerArchiving() {
     const isConfirmed = await requestConfirmation({
-      title: translate('archiveInsteadTitle'),
-      message: translate('archiveInsteadMessage'),
-      confirmLabel: translate('archive'),
+      title: translateManageKey('archiveInsteadTitle'),
+      message: translateManageKey('archiveInsteadMessage'),
+      confirmLabel: translateManageKey('archive'),
     });
     if (isConfirmed) {
       await archiveCustomer();
@@ -44,13 +44,13 @@ export function useCustomerActions(customer) {
 
   async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({
-      title: translate('deleteTitle'),
-      message: translate('deleteMessage'),
+      title: translateManageKey('deleteTitle'),
+      message: translateManageKey('deleteMessage'),
       confirmLabel: t('actions.delete'),
       isDestructive: true,
     });
     if (isConfirmed && (await runAction(() => repository.deleteCustomer(customer.id)))) {
-      showToast(translate('deleted'));
+      showToast(translateManageKey('deleted'));
       navigation.goBack();
     }
   }

@@ -8,7 +8,7 @@ import { navigateTo, openTab, renderApp } from '@tests/support/renderApp';
 import {
   buildAcceptedEntry,
   buildBalerLine,
-  buildDriverLine,
+  buildStaffLine,
   buildReviewWorkspace,
   buildSubmittedEntry,
   mowingOrder,
@@ -16,7 +16,7 @@ import {
 import { pressText } from '@tests/support/userEvents';
 
 const timedEntry = buildAcceptedEntry({
-  timeLines: [buildDriverLine('08:00', '09:00'), buildBalerLine('08:00', '09:00')],
+  timeLines: [buildStaffLine('08:00', '09:00'), buildBalerLine('08:00', '09:00')],
 });
 
 async function openOrder({ membership = owner, ...overrides }) {

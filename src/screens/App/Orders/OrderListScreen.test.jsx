@@ -4,7 +4,7 @@ import { buildCompany, buildCustomer, buildOrder } from '@tests/support/factorie
 import { customer, owner, worker } from '@tests/support/recordingWorkspace';
 import { openTab, renderApp } from '@tests/support/renderApp';
 import {
-  buildDriverLine,
+  buildStaffLine,
   buildReviewWorkspace,
   buildSubmittedEntry,
   mowing,
@@ -18,7 +18,7 @@ async function openOrderList({ membership = owner, ...overrides } = {}) {
   const records = buildReviewWorkspace({
     customers: [customer, otherCustomer],
     orders: [mowingOrder, buildOrder({ customerId: otherCustomer.id, taskTemplateId: mowing.id })],
-    workEntries: [buildSubmittedEntry({ timeLines: [buildDriverLine('08:00', '09:30')] })],
+    workEntries: [buildSubmittedEntry({ timeLines: [buildStaffLine('08:00', '09:30')] })],
     ...overrides,
   });
   await renderApp({ records, membership });

@@ -32,18 +32,18 @@ function groupByMonth(workEntries) {
 export function MyEntriesScreen() {
   const { t } = useTranslation('record');
   const { formatMonth } = useFormatters();
-  const { drafts, sentEntries } = useOwnWorkEntries();
+  const { drafts, countedEntries } = useOwnWorkEntries();
   const syncNow = useSyncNow();
   const [activeFilter, setActiveFilter] = useState('all');
   const sections = useMemo(
     () => [
       { title: t('home.drafts'), items: applyFilter(drafts, activeFilter) },
-      ...groupByMonth(applyFilter(sentEntries, activeFilter)).map(({ year, monthNumber, items }) => ({
+      ...groupByMonth(applyFilter(countedEntries, activeFilter)).map(({ year, monthNumber, items }) => ({
         title: `${formatMonth(monthNumber)} ${year}`,
         items,
       })),
     ],
-    [drafts, sentEntries, activeFilter, formatMonth, t],
+    [drafts, countedEntries, activeFilter, formatMonth, t],
   );
 
   return (

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { sumMinutes } from '@domain/timeLines';
 import { buildOrder, buildTaskTemplate } from '@tests/support/factories';
 import { ENTRY_TITLE, freezeDate, renderRecordTab } from '@tests/support/recordingSteps';
-import { baling, buildWorkerEntry, customer, driver, order, owner } from '@tests/support/recordingWorkspace';
+import { baling, buildWorkerEntry, customer, workerStaff, order, owner } from '@tests/support/recordingWorkspace';
 import { openTab } from '@tests/support/renderApp';
 import { buildTimeLineBetween } from '@tests/support/timeLineFactories';
 import { pressLabel, pressText } from '@tests/support/userEvents';
@@ -11,7 +11,7 @@ import { pressLabel, pressText } from '@tests/support/userEvents';
 const TODAY = '2026-07-14';
 const mowing = buildTaskTemplate();
 const runningEntry = buildWorkerEntry({
-  timeLines: [buildTimeLineBetween('07:00', '07:00', { resourceId: driver.id, endAt: null })],
+  timeLines: [buildTimeLineBetween('07:00', '07:00', { resourceId: workerStaff.id, endAt: null })],
 });
 
 async function startSecondJob(workEntry = runningEntry) {
@@ -104,7 +104,7 @@ test('my entries filters by status', async () => {
 });
 
 test('my hours shows the minutes of each day of an earlier week', async () => {
-  const timeLines = [buildTimeLineBetween('08:00', '10:05', { resourceId: driver.id })];
+  const timeLines = [buildTimeLineBetween('08:00', '10:05', { resourceId: workerStaff.id })];
   freezeDate('08:00', '2026-07-21');
   await renderRecordTab({ workEntries: [buildWorkerEntry({ timeLines })] });
   await pressText('0 min this week');

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
 import { listDrafts } from '@domain/workEntryRules';
-import { listSentWorkEntries, sortNewestFirst } from '@domain/workLists';
+import { listCountedWorkEntries, sortNewestFirst } from '@domain/workLists';
 import { useMembership } from '@hooks/useMembership';
 import { useTable } from '@hooks/useRecords';
 
-/** Returns the user's `drafts` and `sentEntries`, each newest first. */
+/** Returns the user's `drafts` and `countedEntries`, each newest first. */
 export function useOwnWorkEntries() {
   const { userId } = useMembership();
   const workEntries = useTable('workEntries');
@@ -13,7 +13,7 @@ export function useOwnWorkEntries() {
   return useMemo(
     () => ({
       drafts: sortNewestFirst(listDrafts(workEntries, userId)),
-      sentEntries: listSentWorkEntries(workEntries, userId),
+      countedEntries: listCountedWorkEntries(workEntries, userId),
     }),
     [workEntries, userId],
   );

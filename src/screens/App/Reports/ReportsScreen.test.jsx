@@ -6,13 +6,13 @@ import { owner, worker } from '@tests/support/recordingWorkspace';
 import { navigateTo, renderApp } from '@tests/support/renderApp';
 import {
   buildAcceptedEntry,
-  buildDriverLine,
+  buildStaffLine,
   buildReviewWorkspace,
   buildSubmittedEntry,
 } from '@tests/support/reviewWorkspace';
 import { pressLabel, pressText } from '@tests/support/userEvents';
 
-const acceptedEntry = buildAcceptedEntry({ timeLines: [buildDriverLine('08:00', '09:30')] });
+const acceptedEntry = buildAcceptedEntry({ timeLines: [buildStaffLine('08:00', '09:30')] });
 
 async function openReports({ membership = owner, phoneState, ...overrides } = {}) {
   const records = buildReviewWorkspace({ orderStatus: 'done', workEntries: [acceptedEntry], ...overrides });

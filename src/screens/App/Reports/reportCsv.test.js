@@ -8,7 +8,7 @@ import { customer, diesel, millField } from '@tests/support/recordingWorkspace';
 import {
   buildAcceptedEntry,
   buildBalerLine,
-  buildDriverLine,
+  buildStaffLine,
   buildReviewRecords,
   mowing,
 } from '@tests/support/reviewWorkspace';
@@ -18,7 +18,7 @@ import { buildBillingCsvRows, buildMachineHoursCsvRows, buildStaffHoursCsvRows, 
 const JULY = { startDate: '2026-07-01', endDate: '2026-07-31' };
 const workEntry = buildAcceptedEntry({
   fieldIds: [millField.id],
-  timeLines: [buildDriverLine('08:00', '10:05'), buildBalerLine('08:00', '11:00')],
+  timeLines: [buildStaffLine('08:00', '10:05'), buildBalerLine('08:00', '11:00')],
   quantityLines: [buildQuantityLine({ productId: diesel.id, quantity: '20' })],
 });
 

@@ -17,7 +17,7 @@ import { WorkEntryRow } from '../../shared/WorkEntryRow';
 import { useOwnWorkEntries } from '../useOwnWorkEntries';
 
 const MAX_DRAFT_COUNT = 10;
-const MAX_SENT_ENTRY_COUNT = 5;
+const MAX_COUNTED_ENTRY_COUNT = 5;
 
 function renderEntryRow(workEntry) {
   return <WorkEntryRow key={workEntry.id} workEntry={workEntry} />;
@@ -26,12 +26,12 @@ function renderEntryRow(workEntry) {
 export function HomeSections() {
   const { t } = useTranslation('record');
   const today = useToday();
-  const { drafts, sentEntries } = useOwnWorkEntries();
+  const { drafts, countedEntries } = useOwnWorkEntries();
   const plannedOrders = listPlannedOrders(useRecords(), today);
   const openScreen = useOpenScreen();
   const runOnce = useDoubleTapGuard();
 
-  if (drafts.length + sentEntries.length + plannedOrders.length === 0) {
+  if (drafts.length + countedEntries.length + plannedOrders.length === 0) {
     return <EmptyState icon={faStopwatch} title={t('home.emptyTitle')} message={t('home.emptyMessage')} />;
   }
 
@@ -58,9 +58,9 @@ export function HomeSections() {
           {stoppedDrafts.slice(0, MAX_DRAFT_COUNT).map(renderEntryRow)}
         </Section>
       )}
-      {sentEntries.length > 0 && (
+      {countedEntries.length > 0 && (
         <Section title={t('myEntries.title')} action={seeAllAction}>
-          {sentEntries.slice(0, MAX_SENT_ENTRY_COUNT).map(renderEntryRow)}
+          {countedEntries.slice(0, MAX_COUNTED_ENTRY_COUNT).map(renderEntryRow)}
         </Section>
       )}
       <HoursSection today={today} />
