@@ -52,6 +52,7 @@ module.exports = {
     blockedPermissions: ['android.permission.READ_EXTERNAL_STORAGE', 'android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { favicon: './assets/favicon.png' },
+  experiments: { reactCompiler: true },
   plugins: [
     'expo-background-task',
     ['expo-image-picker', { microphonePermission: false }],

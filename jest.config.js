@@ -32,6 +32,13 @@ function createPhoneProject(platformName, componentTestPattern) {
     displayName: platformName,
     preset: `jest-expo/${platformName}`,
     testMatch: [componentTestPattern, '<rootDir>/tests/acceptance/**/*.test.jsx'],
+    // As in Metro, the React Compiler runs on the app's source and not on packages.
+    transform: {
+      '^(?!.*node_modules).+\\.jsx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform: platformName, supportsReactCompiler: true } },
+      ],
+    },
     resolver: 'react-native-worklets/jest/resolver',
     // Under the preset's export conditions, axios resolves every request with undefined data.
     moduleNameMapper: { ...moduleNameMapper, '^axios$': require.resolve('axios') },

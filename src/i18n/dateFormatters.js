@@ -13,7 +13,7 @@ const DATE_FORMATS = {
 const RELATIVE_DAY_KEYS = { '-1': 'dates.yesterday', 0: 'dates.today', 1: 'dates.tomorrow' };
 
 /** The date formatters take a calendar date (YYYY-MM-DD); the time formatters take an instant. */
-export function createDateFormatters({ locale, t }) {
+export function createDateFormatters({ locale, t, today }) {
   const dateTimeFormats = new Map();
 
   function formatInstant(date, options) {
@@ -30,12 +30,12 @@ export function createDateFormatters({ locale, t }) {
   }
 
   function formatDate(calendarDate) {
-    const isCurrentYear = calendarDate.startsWith(String(new Date().getFullYear()));
+    const isCurrentYear = calendarDate.startsWith(today.slice(0, 'YYYY'.length));
     return formatCalendarDate(calendarDate, isCurrentYear ? DATE_FORMATS.dayAndMonth : DATE_FORMATS.date);
   }
 
   function formatRelativeDate(calendarDate) {
-    const key = RELATIVE_DAY_KEYS[differenceInCalendarDays(parseCalendarDate(calendarDate), new Date())];
+    const key = RELATIVE_DAY_KEYS[differenceInCalendarDays(parseCalendarDate(calendarDate), parseCalendarDate(today))];
     return key ? t(key) : formatDate(calendarDate);
   }
 

@@ -1,15 +1,13 @@
 import { createFormatters } from './formatters';
 import { createI18n } from './i18n';
 
-const english = createFormatters({ locale: 'en-GB', currency: 'EUR', t: createI18n('en').t });
-const german = createFormatters({ locale: 'de-DE', currency: 'EUR', t: createI18n('de').t });
+const today = '2026-07-14';
+const english = createFormatters({ locale: 'en-GB', currency: 'EUR', today, t: createI18n('en').t });
+const german = createFormatters({ locale: 'de-DE', currency: 'EUR', today, t: createI18n('de').t });
 
 function normalizeSpaces(text) {
   return text.replace(/\s/g, ' ');
 }
-
-beforeEach(() => jest.useFakeTimers({ now: new Date(2026, 6, 14, 12) }));
-afterEach(() => jest.useRealTimers());
 
 test.each([
   ['formatMoney', ['66.875'], '€66.88'],

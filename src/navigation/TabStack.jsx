@@ -22,7 +22,8 @@ function renderScreenLayout({ children }) {
 export function TabStack({ rootRouteName, icon, isSplit }) {
   const { t } = useTranslation();
   const { isWideLayout } = useTheme();
-  const { [rootRouteName]: RootScreen, ...detailRoutes } = tabRoutes;
+  const RootScreen = tabRoutes[rootRouteName];
+  const detailEntries = Object.entries(tabRoutes).filter(([name]) => name !== rootRouteName);
   const hasListPane = isSplit && isWideLayout;
 
   return (
@@ -40,7 +41,7 @@ export function TabStack({ rootRouteName, icon, isSplit }) {
           )
         }
       </Stack.Screen>
-      {Object.entries(detailRoutes).map(([name, component]) => (
+      {detailEntries.map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}
     </Stack.Navigator>

@@ -15,7 +15,9 @@ function Providers({ children }) {
   return (
     <PlatformContext value={phonePlatform}>
       <AppearanceProvider>
-        <FormattersProvider currency="EUR">{children}</FormattersProvider>
+        <FormattersProvider currency="EUR" today="2026-07-14">
+          {children}
+        </FormattersProvider>
       </AppearanceProvider>
     </PlatformContext>
   );

@@ -6,11 +6,11 @@ import { usePlatform } from '@context/PlatformContext';
 import { createFormatters } from '@i18n/formatters';
 import { resolveLocale } from '@i18n/i18n';
 
-export function FormattersProvider({ currency, children }) {
+export function FormattersProvider({ currency, today, children }) {
   const { t, i18n } = useTranslation();
   const { getLanguageTags } = usePlatform();
   const locale = resolveLocale(i18n.language, getLanguageTags());
-  const formatters = useMemo(() => createFormatters({ locale, currency, t }), [locale, currency, t]);
+  const formatters = useMemo(() => createFormatters({ locale, currency, t, today }), [locale, currency, t, today]);
 
   return <FormattersContext value={formatters}>{children}</FormattersContext>;
 }

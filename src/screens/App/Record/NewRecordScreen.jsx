@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@components/molecules/Notice';
@@ -30,10 +30,7 @@ export function NewRecordScreen({ route }) {
   const today = useToday();
   const { createOrder } = useRepository(createOrderRepository);
   const orderCustomerId = routeOrder?.customerId ?? customerId;
-  const orders = useMemo(
-    () => [...new Set([routeOrder, ...listUnfinishedOrders(records, orderCustomerId)])].filter(Boolean),
-    [routeOrder, records, orderCustomerId],
-  );
+  const orders = [...new Set([routeOrder, ...listUnfinishedOrders(records, orderCustomerId)])].filter(Boolean);
   const [orderSource, setOrderSource] = useState(orders.length > 0 ? 'existingOrder' : 'newOrder');
   const [selectedOrderId, setSelectedOrderId] = useState(orders.length === 1 ? orders[0].id : orderId);
   const isNewOrder = orderSource === 'newOrder';

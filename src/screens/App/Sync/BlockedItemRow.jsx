@@ -7,11 +7,10 @@ import { IconTile } from '@components/atoms/IconTile';
 import { ListRow } from '@components/molecules/ListRow';
 import { useOpenScreen } from '@hooks/useOpenScreen';
 import { useRecords } from '@hooks/useRecords';
-import { useRepository } from '@hooks/useRepository';
-import { createSyncQueueRepository } from '@repositories/syncQueueRepository';
 
 import { describeRecord } from './describeRecord';
 import { formatFailureReason } from './failureReason';
+import { useConflict } from './useConflict';
 import { useDifferenceTexts } from './useDifferenceTexts';
 
 /** A failed or conflicting sync item, with its reason. */
@@ -19,7 +18,7 @@ export function BlockedItemRow({ syncItem, laterItemCount }) {
   const { t } = useTranslation('sync');
   const { title } = describeRecord(t, useRecords(), syncItem);
   const { formatLabel } = useDifferenceTexts(syncItem.table);
-  const conflict = useRepository(createSyncQueueRepository).getConflict(syncItem);
+  const conflict = useConflict(syncItem);
   const openScreen = useOpenScreen();
   const reason = conflict
     ? t(`conflict.${conflict.type}.summary`, { attributes: conflict.differences.map(formatLabel).join(', ') })

@@ -3,12 +3,11 @@ import { useCallback } from 'react';
 
 import { getSyncItemsByRecordId } from '@domain/syncStates';
 import { useRecords } from '@hooks/useRecords';
-import { useRepository } from '@hooks/useRepository';
 import { useSyncStatus } from '@hooks/useSyncStatus';
-import { createSyncQueueRepository } from '@repositories/syncQueueRepository';
 
 import { ConflictView } from './ConflictView';
 import { FailedItemView } from './FailedItemView';
+import { useConflict } from './useConflict';
 
 function findBlockedItem(syncItems, recordId) {
   const recordItems = getSyncItemsByRecordId(syncItems).get(recordId) ?? [];
@@ -19,7 +18,7 @@ function findBlockedItem(syncItems, recordId) {
 export function BlockedItemScreen({ route, navigation }) {
   const records = useRecords();
   const syncItem = useSyncStatus(({ syncItems }) => findBlockedItem(syncItems, route.params.recordId));
-  const { getConflict } = useRepository(createSyncQueueRepository);
+  const conflict = useConflict(syncItem);
   const isResolved = !syncItem;
 
   useFocusEffect(
@@ -33,7 +32,6 @@ export function BlockedItemScreen({ route, navigation }) {
   if (isResolved) {
     return null;
   }
-  const conflict = getConflict(syncItem);
   return conflict ? (
     <ConflictView conflict={conflict} records={records} />
   ) : (

@@ -8,7 +8,7 @@ import { isPaused } from '@domain/timers';
 /** Returns the functions that put a time line into words. Each returns an empty text where there is nothing to say. */
 export function useTimeLineTexts() {
   const { t } = useTranslation('record');
-  const { formatDate, formatDuration, formatTime } = useFormatters();
+  const { formatDate, formatDuration, formatTime, today } = useFormatters();
 
   function formatInstant(instant, impliedDate) {
     const date = convertToCalendarDate(instant);
@@ -19,7 +19,7 @@ export function useTimeLineTexts() {
   function formatSpan(timeLine, entryDate) {
     const { startAt, endAt, pausedAt } = timeLine;
     if (isOpen(timeLine)) {
-      const time = formatInstant(pausedAt ?? startAt, convertToCalendarDate(new Date()));
+      const time = formatInstant(pausedAt ?? startAt, today);
       return t(isPaused(timeLine) ? 'time.pausedSince' : 'time.since', { time });
     }
     return `${formatInstant(startAt, entryDate)} – ${formatInstant(endAt, convertToCalendarDate(startAt))}`;
