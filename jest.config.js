@@ -34,7 +34,7 @@ function createPhoneProject(platformName, componentTestPattern) {
     testMatch: [componentTestPattern, '<rootDir>/tests/acceptance/**/*.test.jsx'],
     // As in Metro, the React Compiler runs on the app's source and not on packages.
     transform: {
-      '^(?!.*node_modules).+\\.jsx?$': [
+      '^(?!.*(node_modules|tests/support)).+\\.jsx?$': [
         'babel-jest',
         { caller: { name: 'metro', bundler: 'jest', platform: platformName, supportsReactCompiler: true } },
       ],

@@ -8,6 +8,7 @@ export const ConfirmationContext = createContext(null);
  * @returns {(question: {
  *   title: string,
  *   message?: string,
+ *   listItems?: string[],
  *   confirmLabel: string,
  *   alternativeLabel?: string,
  *   cancelLabel?: string,

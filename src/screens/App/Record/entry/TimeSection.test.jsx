@@ -78,6 +78,9 @@ describe('timers', () => {
   test('a tick re-renders only the digits and writes nothing', async () => {
     await renderEntry({ timeLines: [runningLine] });
     await screen.findByText('Synced');
+    // The tab transition has ended by the first tick.
+    freezeDate('09:00:04');
+    await screen.findByText('1:00:04');
     const listHostProps = () => screen.root.findAll((node) => typeof node.type === 'string').map((node) => node.props);
     const propsBeforeTick = new Set(listHostProps());
     const writeSpies = spyOnStorageWrites();
