@@ -35,7 +35,7 @@ const PROPER_NOUN_PROPS = { autoCapitalize: 'words', autoCorrect: false, ...NEXT
 
 export function CustomerEditScreen({ route }) {
   const { t } = useTranslation('customers');
-  const { isLargeText } = useTheme();
+  const { isLargeText, isWideLayout } = useTheme();
   const navigation = useNavigation();
   const openScreen = useOpenScreen();
   const { createCustomer, updateCustomer } = useRepository(createCustomerRepository);
@@ -43,18 +43,26 @@ export function CustomerEditScreen({ route }) {
   // The typed values outlive a deletion on another device; saving then reports it.
   const [baseCustomer] = useState(useRecord('customers', customerId));
 
+  /** Beside the list, the new customer's file takes the form's place. On a phone, the list returns. */
   async function addCustomer(values) {
     const params = { customerId: await createCustomer(values) };
+    if (isWideLayout) {
+      navigation.replace('CustomerDetail', params);
+      return;
+    }
     showToast(t('form.created'), { label: t('form.open'), onPress: () => openScreen('CustomerDetail', params) });
+    navigation.goBack();
+  }
+
+  async function changeCustomer(values) {
+    await updateCustomer(baseCustomer, values);
+    navigation.goBack();
   }
 
   const form = useForm({
     initialValues: baseCustomer ?? EMPTY_CUSTOMER,
     schema: customerSchema,
-    async onSubmit(values) {
-      await (baseCustomer ? updateCustomer(baseCustomer, values) : addCustomer(values));
-      navigation.goBack();
-    },
+    onSubmit: baseCustomer ? changeCustomer : addCustomer,
   });
 
   const getInputProps = (attribute) => ({ label: t(`form.${attribute}`), ...form.getInputProps(attribute) });

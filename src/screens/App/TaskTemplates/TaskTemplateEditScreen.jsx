@@ -38,17 +38,26 @@ export function TaskTemplateEditScreen({ route, navigation }) {
   const parent = useRecord('taskTemplates', route.params?.parentId);
   const { createTaskTemplate, extendTaskTemplate } = useRepository(createTaskTemplateRepository);
   const updateTaskTemplate = useUpdateTaskTemplate();
+
+  /** Returns to the list, where the next task can be priced, unless a review or a failed item opened this screen. */
+  function closeScreen() {
+    if (navigation.getState().routes.some(({ name }) => name === 'TaskTemplateList')) {
+      navigation.popTo('TaskTemplateList');
+    } else {
+      navigation.goBack();
+    }
+  }
+
   const form = useForm({
     initialValues: taskTemplate ?? { ...EMPTY_TASK_TEMPLATE, ...parent, name: '', active: true },
     schema: taskTemplateSchema,
     async onSubmit(values, baseRecord) {
       if (taskTemplate) {
         await updateTaskTemplate(baseRecord, values);
-        navigation.goBack();
       } else {
         await (parent ? extendTaskTemplate(parent.id, values) : createTaskTemplate(values));
-        navigation.popTo('TaskTemplateList');
       }
+      closeScreen();
     },
   });
   const { unitBasis } = form.values;
