@@ -65,7 +65,12 @@ export function Screen({
         <View style={[styles.fixedContent, { maxWidth }]}>{children}</View>
       )}
       {footer && (
-        <ScreenFooter isInline={isFooterInline} maxWidth={maxWidth} onHeightChange={setFooterHeight}>
+        <ScreenFooter
+          isInline={isFooterInline}
+          maxWidth={maxWidth}
+          height={footerHeight}
+          onHeightChange={setFooterHeight}
+        >
           {footer}
         </ScreenFooter>
       )}

@@ -7,13 +7,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '@context/ThemeContext';
 
 import { createStyles } from './ScreenFooter.styles';
+import { useReportFooterFrame } from './useFooterFrame';
 
 /** Holds a screen's main action at the bottom edge, and above the keyboard while that is open. */
-export function ScreenFooter({ isInline, maxWidth, onHeightChange, children }) {
+export function ScreenFooter({ isInline, maxWidth, height, onHeightChange, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
   const bottomInset = tabBarHeight > 0 ? 0 : insets.bottom;
+  useReportFooterFrame(height, tabBarHeight + bottomInset);
 
   return (
     <KeyboardStickyView

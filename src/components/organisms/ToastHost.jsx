@@ -1,5 +1,6 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
+import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -9,13 +10,14 @@ import { spacing } from '@themes/layout';
 import { BAR_MAX_FONT_SCALE } from '@themes/typography';
 
 import { styles } from './ToastHost.styles';
+import { useFooterFrame } from './useFooterFrame';
 import { AppText } from '../atoms/AppText';
 import { Icon } from '../atoms/Icon';
 import { Row } from '../atoms/Row';
 import { Touchable } from '../atoms/Touchable';
 
-/** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 156;
+/** Clears the tab bar and a floating button. */
+const MIN_BOTTOM_OFFSET = 156;
 
 const TOAST_TYPES = {
   success: { icon: faCircleCheck, foreground: 'inverseOnSurface', background: 'inverseSurface' },
@@ -63,14 +65,22 @@ export function ToastHost() {
   const insets = useSafeAreaInsets();
   // The library's own avoidKeyboard works on iOS only.
   const keyboardHeight = useKeyboardState((state) => state.height);
+  const footerFrame = useFooterFrame();
+  const bottom = Math.max(
+    Math.max(insets.bottom, keyboardHeight) + MIN_BOTTOM_OFFSET,
+    Math.max(footerFrame.bottom, keyboardHeight) + footerFrame.height + spacing.md,
+  );
 
+  // The library reads bottomOffset only when a toast appears, and a toast often outlasts its screen.
   return (
-    <Toast
-      position={isWideLayout ? 'top' : 'bottom'}
-      topOffset={insets.top + spacing.lg}
-      avoidKeyboard={false}
-      bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET}
-      config={{ success: renderToast, error: renderToast }}
-    />
+    <View style={[styles.area, isWideLayout && styles.wideArea, { bottom }]}>
+      <Toast
+        position={isWideLayout ? 'top' : 'bottom'}
+        topOffset={insets.top + spacing.lg}
+        bottomOffset={0}
+        avoidKeyboard={false}
+        config={{ success: renderToast, error: renderToast }}
+      />
+    </View>
   );
 }

@@ -3,6 +3,9 @@ import { StyleSheet } from 'react-native';
 import { radius, shadows, sizes, spacing } from '@themes/layout';
 
 export const styles = StyleSheet.create({
+  area: { position: 'absolute', top: 0, left: 0, width: '100%', pointerEvents: 'box-none' },
+  // Over the rail and the list pane's title, a toast leaves the detail pane and the header buttons visible.
+  wideArea: { width: sizes.railWidth + sizes.listPaneWidth / 2 },
   toast: {
     width: '92%',
     maxWidth: 480,
