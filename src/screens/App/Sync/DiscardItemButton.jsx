@@ -33,7 +33,9 @@ function NewParentPicker({ syncItem: { table, recordId }, ...pickerProps }) {
     <PickerSheet
       title={t('discardItem.chooseParent')}
       options={options}
-      emptyState={<EmptyState icon={faQuestion} title={t('discardItem.noParents')} />}
+      emptyState={
+        <EmptyState icon={faQuestion} title={t('discardItem.noParents')} message={t('discardItem.noParentsMessage')} />
+      }
       {...pickerProps}
     />
   );

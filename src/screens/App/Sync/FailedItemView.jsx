@@ -1,4 +1,5 @@
 import { faArrowsRotate } from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
+import { faInbox } from '@fortawesome/free-solid-svg-icons/faInbox';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faShareNodes } from '@fortawesome/free-solid-svg-icons/faShareNodes';
 import { useTranslation } from 'react-i18next';
@@ -43,14 +44,19 @@ export function FailedItemView({ syncItem, records }) {
   const changes = listChanges(syncItem);
   const shareChanges = useShareChanges(syncItem, changes);
   const { title, typeLabel } = describeRecord(t, records, syncItem);
+  // A retry of an acceptance at the previous task's price would fail again.
+  const mainAction =
+    syncItem.lastError?.code === 'order_task_changed'
+      ? {
+          label: t('failed.reviewAgain'),
+          icon: faInbox,
+          onPress: () => openScreen('ReviewDetail', { workEntryId: syncItem.recordId }),
+        }
+      : { label: t('actions.retry'), icon: faArrowsRotate, onPress: () => runAction(() => retryItem(syncItem.id)) };
 
   const footer = (
     <>
-      <Button
-        label={t('actions.retry')}
-        icon={faArrowsRotate}
-        onPress={() => runAction(() => retryItem(syncItem.id))}
-      />
+      <Button {...mainAction} />
       <Row isWrapping align="stretch">
         {editorRoute && (
           <Button
