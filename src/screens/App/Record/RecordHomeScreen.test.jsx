@@ -118,7 +118,7 @@ test('a planned order shows the area that is done', async () => {
   const workEntries = [buildWorkerEntry({ status: 'submitted', areaHa: '6' })];
   await renderRecordTab({ orders: [{ ...order, plannedDate: TODAY }], workEntries });
 
-  expect(await screen.findByText(/6.00 ha of 10.00 ha done/)).toBeOnTheScreen();
+  expect(await screen.findByText(/6.00 of 10.00 ha done/)).toBeOnTheScreen();
 });
 
 test('a returned entry has a section of its own', async () => {

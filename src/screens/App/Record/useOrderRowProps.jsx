@@ -12,11 +12,13 @@ import { joinDetails } from '@i18n/joinDetails';
 /** Returns the ListRow props that show a worker an order: its first field, customer, task, area and lastDetail. */
 export function useOrderRowProps(order, lastDetail) {
   const { t } = useTranslation('record');
-  const { formatArea } = useFormatters();
+  const { formatArea, formatNumber } = useFormatters();
   const { customer, taskTemplate } = useOrderDetails(order.id);
   const { fields, workedAreaHa } = calculateOrderProgress(useRecords(), order);
   const area = formatArea(sumAreas(fields));
-  const areaText = workedAreaHa.eq(0) ? area : t('home.areaProgress', { workedArea: formatArea(workedAreaHa), area });
+  const areaText = workedAreaHa.eq(0)
+    ? area
+    : t('home.areaProgress', { workedArea: formatNumber(workedAreaHa, 2, 2), area });
 
   return {
     title: customer?.name,

@@ -17,6 +17,7 @@ export function FigureInputRow({
   error,
   leadingButton,
   trailingButton,
+  canWrapTitle = true,
   onChange,
   onBlur,
   children,
@@ -28,7 +29,7 @@ export function FigureInputRow({
   return (
     <Column gap="xs" style={styles.row}>
       <Row isWrapping gap="xs" justify="flex-end">
-        <View style={[styles.title, !isLargeText && styles.narrowTitle]}>{children}</View>
+        <View style={[styles.title, canWrapTitle && !isLargeText && styles.narrowTitle]}>{children}</View>
         <Row gap="xs" style={styles.controls}>
           {leadingButton}
           <FigureInput

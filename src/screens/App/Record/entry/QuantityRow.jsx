@@ -16,6 +16,9 @@ import { FigureInputRow } from './FigureInputRow';
 import { QuantityOptionsSheet } from './QuantityOptionsSheet';
 import { styles } from './QuantityRow.styles';
 
+/** A longer word would break in the column beside the controls. */
+const MAX_WRAPPED_WORD_LENGTH = 10;
+
 export function QuantityRow({ workEntry, line, name, form }) {
   const { t } = useTranslation('record');
   const { formatUnit } = useFormatters();
@@ -34,6 +37,7 @@ export function QuantityRow({ workEntry, line, name, form }) {
     <FigureInputRow
       label={t('quantities.quantity', { name })}
       unit={formatUnit(line.unit, line.quantity)}
+      canWrapTitle={name.split(' ').every((word) => word.length <= MAX_WRAPPED_WORD_LENGTH)}
       leadingButton={
         <IconButton
           icon={faMinus}
