@@ -4,7 +4,7 @@ import { pressButton } from '@tests/support/browser/buttons';
 import { expectText } from '@tests/support/browser/expectText';
 import { expect, test } from '@tests/support/browser/fixtures';
 import { fillInputs } from '@tests/support/browser/inputs';
-import { buildMembership, buildStaff } from '@tests/support/factories';
+import { buildCustomer, buildMembership, buildStaff } from '@tests/support/factories';
 
 import { captureScreen } from './captureScreen';
 
@@ -147,7 +147,10 @@ test('members', async ({ openDevice, seedCompany, t }) => {
 
 test('an owner who gives up the role', async ({ openDevice, seedCompany, t }) => {
   const memberships = [buildMembership({ displayName: 'Anke Oberau' }), buildMembership({ displayName: 'Pia Rain' })];
-  const device = await openDevice({ session: (await seedCompany({ memberships })).owner });
+  const device = await openDevice({
+    session: (await seedCompany({ memberships, customers: [buildCustomer()] })).owner,
+  });
+  await pressButton(device, t('map:field.add'));
   await openTeam(device, t);
   await pressButton(device, 'Anke Oberau');
   await device.page.getByRole('radio', { name: new RegExp(`^${t('roles.worker')}`) }).click();
@@ -155,6 +158,9 @@ test('an owner who gives up the role', async ({ openDevice, seedCompany, t }) =>
 
   await pressButton(device, t('actions.save'));
   await captureWithText(device, t('ownerOnly'), 'Team', 'owner-only');
+
+  await device.openTab('map');
+  await captureWithText(device, t('map:field.readOnlyMessage'), 'FieldEdit', 'read-only');
 });
 
 test('password change, and the team offline', async ({ openDevice, seedCompany, t }) => {

@@ -1,5 +1,8 @@
 import { pressButton } from '@tests/support/browser/buttons';
+import { expectText } from '@tests/support/browser/expectText';
 import { expect, test } from '@tests/support/browser/fixtures';
+import { editCustomer } from '@tests/support/browser/syncActions';
+import { customer } from '@tests/support/recordingWorkspace';
 
 import { captureScreen } from './captureScreen';
 
@@ -49,4 +52,22 @@ test('from sign-in to the first download', async ({ openDevice, seedCompany, t }
   await captureScreen(device, 'Download', 'interrupted');
   await pressButton(device, t('more:links.CompanySwitch'));
   await captureScreen(device, 'CompanySwitch', 'default');
+});
+
+test('switching the company with unsent work', async ({ openDevice, seedCompany, t }) => {
+  const { owner } = await seedCompany({ customers: [customer] });
+  const device = await openDevice({ session: 'signedOut', apiUrl: owner.apiUrl });
+  await device.page.route(/\/(auth\/login|me)$/, addSecondMembership);
+  await pressButton(device, t('auth:signIn.title'));
+  await device.submitSignIn(owner);
+  await device.page.getByRole('radio').first().click();
+  await device.openTab('customers');
+  await device.setAirplaneMode(true);
+  await editCustomer(device, t, customer.name, { phone: '0171 3920 011' });
+
+  await device.openTab('more');
+  await pressButton(device, t('more:links.CompanySwitch'));
+
+  await expectText(device, t('more:companySwitch.unsent', { count: 1 }));
+  await captureScreen(device, 'CompanySwitch', 'unsent');
 });

@@ -25,14 +25,16 @@ const VARIANTS_BY_CLIENT = {
   ],
 };
 
+export const MEDIUM_PHONE_VARIANT = { name: 'light.390', viewport: MEDIUM_PHONE, colorScheme: 'light' };
+
 const STATE_NAME_PATTERN = /^[a-z]+(-[a-z]+)*$/;
 
 const STABILITY_INTERVAL_MS = 150;
 // A spinner or a running timer never becomes stable.
 const MAX_STABILITY_ATTEMPTS = 4;
 
-function listVariants(client) {
-  const variants = VARIANTS_BY_CLIENT[client];
+function listVariants(client, extraVariants) {
+  const variants = [...VARIANTS_BY_CLIENT[client], ...extraVariants];
   return process.env.SCREENSHOT_FIRST_VARIANT_ONLY ? variants.slice(0, 1) : variants;
 }
 
@@ -64,7 +66,7 @@ async function saveOverview(browser, images, filePath) {
  * Saves what device shows in each colour scheme, size and text size, and one overview with all of them side by side.
  * `height` replaces the viewports' height, to show a long screen whole.
  */
-export async function captureScreen(device, routeName, stateName, { height } = {}) {
+export async function captureScreen(device, routeName, stateName, { height, extraVariants = [] } = {}) {
   expect(stateName, 'stateName must be kebab-case').toMatch(STATE_NAME_PATTERN);
   const { page, client } = device;
   const pathPrefix = path.join(SCREENSHOT_DIRECTORY, routeName, `${stateName}.${test.info().project.name}`);
@@ -73,7 +75,7 @@ export async function captureScreen(device, routeName, stateName, { height } = {
   await page.mouse.move(0, 0);
 
   const images = [];
-  for (const { name, viewport, colorScheme, fontScale = 1 } of listVariants(client)) {
+  for (const { name, viewport, colorScheme, fontScale = 1 } of listVariants(client, extraVariants)) {
     await page.setViewportSize({ width: viewport.width, height: height ?? viewport.height });
     await page.emulateMedia({ colorScheme });
     await device.setFontScale(fontScale);

@@ -8,6 +8,15 @@ import { captureScreen } from './captureScreen';
 
 const OUTSIDE_POSITION = { lat: SAMPLE_POSITION.lat + 0.2, lng: SAMPLE_POSITION.lng };
 
+test('map without tiles', async ({ openDevice, seedCompany, t }) => {
+  const device = await openDevice({ session: (await seedCompany()).worker });
+
+  await pressButton(device, t('map:layers.title'));
+
+  await expect(device.page.getByText(t('map:layers.noTiles'))).toBeVisible();
+  await captureScreen(device, 'Map', 'layers-no-tiles');
+});
+
 test('map with a position', async ({ openDevice, t }) => {
   const device = await openDevice({ session: 'sample' });
   await expect(device.page.getByText(t('map:card.newRecord'))).toBeVisible();

@@ -1,5 +1,7 @@
 import { pressButton } from '@tests/support/browser/buttons';
 import { expect, test } from '@tests/support/browser/fixtures';
+import { failNextWrite } from '@tests/support/browser/storageFaults';
+import { buildRecordingWorkspace, customer } from '@tests/support/recordingWorkspace';
 
 import { captureScreen } from './captureScreen';
 import { buildExtremeOrderWorkspace, LONG_TASK_NAME, UNPRICED_TASK_NAME } from './extremeOrderWorkspace';
@@ -25,7 +27,8 @@ test('invoicing an order', async ({ openDevice, t }) => {
   const device = await openOrders(openDevice, { session: 'sample' });
   await pressButton(device, `${t('orders:status.invoiced')}:`);
   await pressButton(device, t('orders:status.invoiced'), '€');
-  await captureScreen(device, 'OrderDetail', 'invoiced');
+  await expect(device.page.getByRole('button', { name: t('reports:export') })).toBeVisible();
+  await captureScreen(device, 'OrderDetail', 'invoiced', { height: 1200 });
 
   await pressButton(device, t('orders:steps.back', { status: t('orders:status.done') }));
   await device.page.getByTestId('confirm-button').click();
@@ -91,6 +94,24 @@ test("a worker's orders", async ({ openDevice, seedCompany, t }) => {
 
   await pressButton(device, t('orders:status.in_progress'), '€');
   await captureScreen(device, 'OrderDetail', 'worker');
+});
+
+test('a toast stays above a footer with two rows', async ({ openDevice, seedCompany, t }) => {
+  const { worker } = await seedCompany(buildRecordingWorkspace());
+  const device = await openOrders(openDevice, { session: worker });
+  await pressButton(device, customer.name);
+  const upperButton = device.page.getByRole('button', { name: t('orders:steps.in_progress') });
+  await upperButton.waitFor();
+  await captureScreen(device, 'OrderDetail', 'worker-open');
+
+  await failNextWrite(device);
+  await upperButton.click();
+
+  await expect(async () => {
+    const toastBox = await device.page.getByRole('alert').boundingBox();
+    expect(toastBox.y + toastBox.height).toBeLessThan((await upperButton.boundingBox()).y);
+  }).toPass({ timeout: 3000 });
+  await captureScreen(device, 'OrderDetail', 'worker-toast');
 });
 
 test('orders in the office', async ({ openDevice, t }) => {

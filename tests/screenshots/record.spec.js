@@ -1,15 +1,17 @@
 import { pressButton } from '@tests/support/browser/buttons';
 import { expectText } from '@tests/support/browser/expectText';
 import { expect, test } from '@tests/support/browser/fixtures';
-import { buildRecordingWorkspace } from '@tests/support/recordingWorkspace';
+import { buildProduct } from '@tests/support/factories';
+import { baling, buildRecordingWorkspace, diesel, hayBales, order } from '@tests/support/recordingWorkspace';
 import { replaceIds } from '@tests/support/replaceIds';
 
-import { captureScreen } from './captureScreen';
+import { captureScreen, MEDIUM_PHONE_VARIANT } from './captureScreen';
 import { LONG_TASK_NAME } from './extremeOrderWorkspace';
 import { buildExtremeRecordWorkspace, LONG_PRODUCT_NAME, WORKSPACE_NOW } from './extremeRecordWorkspace';
 
 const WORKED_MS = (2 * 3600 + 5 * 60 + 14) * 1000;
 const FORGOTTEN_TIMER_MS = 26 * 3600 * 1000;
+const OVERNIGHT_TIMER_MS = 22 * 3600 * 1000;
 const PUSH_URL = '**/sync/push';
 const WHOLE_ENTRY = { height: 1950 };
 
@@ -31,6 +33,12 @@ async function startPlannedOrder(device, t) {
   await pressButton(device, new RegExp(t('record:time.start', { name: '.*Hof Birkenweg' })));
   await expect(getInput(device, t('record:area.worked'))).toBeVisible();
   await device.page.clock.setSystemTime((await device.page.evaluate(() => Date.now())) + WORKED_MS);
+}
+
+/** Brings the app to the foreground elapsedMs after WORKSPACE_NOW. */
+async function returnToAppAfter({ page }, elapsedMs) {
+  await page.clock.setSystemTime(WORKSPACE_NOW.getTime() + elapsedMs);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 }
 
 async function correctReturnedArea(device, t, text) {
@@ -97,12 +105,49 @@ test('a job entered by hand', async ({ openDevice, t }) => {
 test('a timer that ran for more than a day', async ({ openDevice, t }) => {
   const device = await openRecordTab(openDevice, t, 'sample');
   await startPlannedOrder(device, t);
-  await device.page.clock.setSystemTime(WORKSPACE_NOW.getTime() + FORGOTTEN_TIMER_MS);
+  await returnToAppAfter(device, FORGOTTEN_TIMER_MS);
 
   await pressButton(device, t('record:time.stopAll'));
 
   await expectText(device, t('record:longLine.title'));
   await captureScreen(device, 'WorkEntry', 'long-line-question');
+});
+
+test('a timer that ran overnight', async ({ openDevice, t }) => {
+  const device = await openRecordTab(openDevice, t, 'sample');
+  await startPlannedOrder(device, t);
+  await returnToAppAfter(device, OVERNIGHT_TIMER_MS);
+
+  await pressButton(device, t('record:time.stopAll'));
+
+  await expectText(device, t('record:longLine.overnightTitle'));
+  await captureScreen(device, 'WorkEntry', 'overnight-question');
+});
+
+test('a stopped job without billed units, and products of several words', async ({ openDevice, seedCompany, t }) => {
+  const netWrap = buildProduct({ name: 'Rundballennetz Premium', unit: 'kg' });
+  const twine = buildProduct({ name: 'Baler twine blue', unit: 'kg' });
+  const records = buildRecordingWorkspace({
+    orders: [{ ...order, plannedDate: '2026-07-14' }],
+    products: [diesel, twine, netWrap, hayBales],
+    taskTemplates: [{ ...baling, defaultConsumableIds: [diesel.id, twine.id, netWrap.id] }],
+  });
+  const device = await openRecordTab(openDevice, t, (await seedCompany(replaceIds(records))).worker);
+  await startPlannedOrder(device, t);
+
+  await pressButton(device, t('record:time.stopAll'));
+
+  await expectText(device, t('review:warnings.zeroUnits.message', { task: baling.name, context: baling.unitBasis }));
+  await captureScreen(device, 'WorkEntry', 'no-units', { ...WHOLE_ENTRY, extraVariants: [MEDIUM_PHONE_VARIANT] });
+});
+
+test('a returned entry and a planned order with area done', async ({ openDevice, seedCompany, t }) => {
+  const { worker } = await seedCompany(replaceIds(buildExtremeRecordWorkspace()));
+
+  const device = await openRecordTab(openDevice, t, worker);
+
+  await expectText(device, t('record:notices.returned'));
+  await captureScreen(device, 'RecordHome', 'returned');
 });
 
 test('changing a draft with times', async ({ openDevice, t }) => {

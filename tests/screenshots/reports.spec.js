@@ -1,5 +1,7 @@
 import { pressButton } from '@tests/support/browser/buttons';
-import { test } from '@tests/support/browser/fixtures';
+import { expectText } from '@tests/support/browser/expectText';
+import { expect, test } from '@tests/support/browser/fixtures';
+import { buildAcceptedEntry, buildReviewWorkspace } from '@tests/support/reviewWorkspace';
 
 import { captureScreen } from './captureScreen';
 import { buildExtremeOrderWorkspace } from './extremeOrderWorkspace';
@@ -56,6 +58,20 @@ test('reports with extreme values', async ({ openDevice, seedCompany, t }) => {
 
   await pressButton(device, t('orders:steps.invoiced'));
   await captureScreen(device, 'Reports', 'mark-invoiced-blocked');
+});
+
+test('invoicing an unfinished order', async ({ openDevice, seedCompany, t }) => {
+  const { owner } = await seedCompany(buildReviewWorkspace({ workEntries: [buildAcceptedEntry()] }));
+  const device = await openReports(openDevice, t, owner);
+  await pressButton(device, t('orders:steps.invoiced'));
+  // A click during the sheet's animation would scroll its container.
+  const checkbox = device.page.getByRole('checkbox');
+  await expect(checkbox).toBeInViewport({ ratio: 1 });
+
+  await checkbox.click();
+
+  await expectText(device, t('reports:markInvoiced.unfinished'));
+  await captureScreen(device, 'Reports', 'mark-invoiced-unfinished');
 });
 
 test('reports in the office', async ({ openDevice, t }) => {
