@@ -25,6 +25,8 @@ export function useCamera({ focusBounds, size, insets, onUserMove }) {
     [focusBounds, size, top, right, bottom, left],
   );
   const camera = useSharedValue(focusCamera);
+  // The end of the running zoom animation. A second zoom continues from there, so that quick presses each count.
+  const zoomTarget = useSharedValue(null);
   const [drawnCamera, setDrawnCamera] = useState(focusCamera);
   const scheduleRedraw = useDebouncedCallback(setDrawnCamera, REDRAW_DELAY_MS, { maxWait: MAX_REDRAW_DELAY_MS });
 
@@ -43,7 +45,10 @@ export function useCamera({ focusBounds, size, insets, onUserMove }) {
 
   function zoomBy(factor, focalPoint = getUncoveredCenter(size, insets)) {
     startUserMove();
-    camera.set(withTiming(zoomCamera(camera.get(), factor, focalPoint), CAMERA_TIMING));
+    const targetCamera = zoomCamera(zoomTarget.get() ?? camera.get(), factor, focalPoint);
+    // Replacing an animation runs its callback, so zoomTarget is set afterwards.
+    camera.set(withTiming(targetCamera, CAMERA_TIMING, () => zoomTarget.set(null)));
+    zoomTarget.set(targetCamera);
   }
 
   return { camera, drawnCamera, startUserMove, zoomBy };
