@@ -21,6 +21,10 @@ export function createFaultyAdapter(server, { pickFault, interleaveActions, onPu
       config.headers.set('Authorization', 'Bearer expired');
     }
     const response = await sendToServer(config);
+    if (config.url === '/auth/refresh' && response.status === 200) {
+      // Within one second, the real server issues the same token again.
+      expiredAuthorizations.delete(`Bearer ${JSON.parse(response.data).token}`);
+    }
     if (config.url === '/sync/push' && response.status === 200) {
       onPushed(JSON.parse(config.data).items, JSON.parse(response.data).results);
     }
